@@ -1,0 +1,14 @@
+from django.contrib import admin
+from django.urls import include, path
+
+admin.site.site_header = admin.site.site_title = "Tarifaro"
+
+urlpatterns = [
+    path("admin/", admin.site.urls),
+    path("", include("tarifaro.core.urls")),
+    path("", include("tarifaro.accounts.urls")),
+    path("", include("tarifaro.tariffs.urls")),
+    path("", include("tarifaro.supplies.urls")),
+    path("", include("tarifaro.consumption.urls")),
+    path("", include("tarifaro.comparisons.urls")),
+]

@@ -1,0 +1,20 @@
+from datetime import datetime
+from pathlib import Path
+
+from django.core.management import call_command
+from django.db import transaction
+
+from dev.demo.supplies import seed_supplies
+from dev.logins import DEMO_EMAIL
+from tarifaro.accounts.models import User
+
+FICTIONAL_TARIFFS_PATH = Path(__file__).parent / "data" / "tariffs.csv"
+
+
+@transaction.atomic
+def seed_database(now: datetime) -> None:
+    call_command("import_rates")
+    call_command("import_tariffs")
+    call_command("import_tariffs", FICTIONAL_TARIFFS_PATH)
+    user = User.objects.create(email=DEMO_EMAIL)
+    seed_supplies(user, now)

@@ -1,0 +1,36 @@
+from datetime import datetime
+
+from tarifaro.comparisons.models import Comparison
+from tarifaro.comparisons.ranking import compare_offers
+from tarifaro.comparisons.results import ComparisonResult
+from tarifaro.supplies.models import Supply
+
+
+def run_comparison(supply: Supply, now: datetime) -> ComparisonResult:
+    """Compare the catalogue for `supply` and store the result as its latest."""
+    result = compare_offers(supply, now)
+    values = {
+        "run_at": now,
+        "data_changed_at": supply.data_changed_at,
+        "missing_data": result.missing_data or "",
+        "window_start": result.window and result.window.start,
+        "window_end": result.window and result.window.end,
+        "best_saving_eur": result.best_saving_eur,
+        "last_month": result.last_month and result.last_month.month,
+        "last_month_eur": result.last_month and result.last_month.total_eur,
+        "results": [
+            {
+                "tariff_id": str(offer.tariff_id),
+                "annual_eur": offer.annual_eur,
+                "saving_eur": offer.saving_eur,
+            }
+            for offer in result.results
+        ],
+    }
+    Comparison.objects.bulk_create(
+        [Comparison(supply_id=supply.id, **values)],
+        update_conflicts=True,
+        unique_fields=["supply"],
+        update_fields=list(values),
+    )
+    return result

@@ -1,0 +1,7 @@
+from django.urls import path
+
+from tarifaro.core import views
+
+urlpatterns = [
+    path("ping", views.PingView.as_view()),
+]

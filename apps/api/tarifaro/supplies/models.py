@@ -1,0 +1,59 @@
+from decimal import Decimal
+
+from django.conf import settings
+from django.core.validators import MaxValueValidator, MinValueValidator, RegexValidator
+from django.db import models
+from django.db.models.functions import Left
+
+from tarifaro.core.constraints import build_range_constraint
+from tarifaro.core.models import UuidModel
+from tarifaro.pricing.zones import Zone, get_zone
+from tarifaro.supplies.cups import BASE_LENGTH
+from tarifaro.tariffs.models import EnergyKind, Tariff
+
+POSTCODE_PATTERN = r"^(0[1-9]|[1-4][0-9]|5[0-2])[0-9]{3}$"
+# The range of the 2.0TD access tariff.
+MIN_POWER_KW = Decimal("0.1")
+MAX_POWER_KW = Decimal(15)
+POWER_VALIDATORS = [MinValueValidator(MIN_POWER_KW), MaxValueValidator(MAX_POWER_KW)]
+
+
+class Supply(UuidModel):
+    user = models.ForeignKey(
+        settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="supplies"
+    )
+    kind = models.CharField(max_length=16, choices=EnergyKind, default=EnergyKind.ELECTRICITY)
+    cups = models.CharField(max_length=22)
+    alias = models.CharField(max_length=60)
+    postcode = models.CharField(max_length=5, validators=[RegexValidator(POSTCODE_PATTERN)])
+    power_p1_kw = models.DecimalField(max_digits=5, decimal_places=3, validators=POWER_VALIDATORS)
+    power_p2_kw = models.DecimalField(max_digits=5, decimal_places=3, validators=POWER_VALIDATORS)
+    current_tariff = models.ForeignKey(Tariff, null=True, on_delete=models.RESTRICT)
+    seasonal = models.BooleanField(default=False)
+    second_home = models.BooleanField(default=False)
+    has_solar = models.BooleanField(default=False)
+    has_electric_vehicle = models.BooleanField(default=False)
+    # A stored comparison older than this is recomputed.
+    data_changed_at = models.DateTimeField()
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        ordering = ["created_at"]
+        constraints = [
+            models.UniqueConstraint(
+                "user", Left("cups", BASE_LENGTH), name="supply_cups_is_unique_per_user"
+            ),
+            models.CheckConstraint(
+                name="supply_postcode_is_spanish",
+                condition=models.Q(postcode__regex=POSTCODE_PATTERN),
+            ),
+            build_range_constraint("power_p1_kw", MIN_POWER_KW, MAX_POWER_KW),
+            build_range_constraint("power_p2_kw", MIN_POWER_KW, MAX_POWER_KW),
+        ]
+
+    def __str__(self) -> str:
+        return self.alias
+
+    @property
+    def zone(self) -> Zone:
+        return get_zone(self.postcode)

@@ -1,0 +1,68 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+from stdnum.es import cups as stdnum_cups
+
+from tarifaro.supplies.models import Supply
+from tarifaro.tariffs.serializers import TariffSerializer, TypedPricesSerializer
+from tarifaro.tariffs.typed_prices import get_typed_prices
+
+EDITABLE_FIELDS = [
+    "alias",
+    "postcode",
+    "power_p1_kw",
+    "power_p2_kw",
+    "seasonal",
+    "second_home",
+    "has_solar",
+    "has_electric_vehicle",
+    "current_tariff_id",
+    "current_prices",
+]
+
+
+class SupplySerializer(serializers.ModelSerializer):
+    current_tariff_id = serializers.UUIDField(read_only=True, allow_null=True)
+    current_tariff = TariffSerializer(read_only=True, allow_null=True)
+    current_prices = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Supply
+        fields = ["id", "kind", "cups", *EDITABLE_FIELDS, "current_tariff"]
+        read_only_fields = fields
+
+    @extend_schema_field(TypedPricesSerializer(allow_null=True))
+    def get_current_prices(self, supply: Supply) -> dict[str, Any] | None:
+        tariff = supply.current_tariff
+        if tariff is None or tariff.owner_id is None:
+            return None
+        return TypedPricesSerializer(get_typed_prices(tariff)).data
+
+
+class SupplyUpdateSerializer(serializers.ModelSerializer):
+    current_tariff_id = serializers.UUIDField(required=False, allow_null=True)
+    current_prices = TypedPricesSerializer(required=False, allow_null=True)
+
+    class Meta:
+        model = Supply
+        fields = EDITABLE_FIELDS
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("current_tariff_id") and attrs.get("current_prices"):
+            raise serializers.ValidationError("Send current_tariff_id or current_prices, not both.")
+        return attrs
+
+
+class SupplyCreateSerializer(SupplyUpdateSerializer):
+    cups = serializers.CharField(max_length=40)
+
+    class Meta:
+        model = Supply
+        fields = ["kind", "cups", *EDITABLE_FIELDS]
+
+    def validate_cups(self, cups: str) -> str:
+        if not stdnum_cups.is_valid(cups):
+            message = "The format or the check letters are wrong."
+            raise serializers.ValidationError(message, "cups_invalid")
+        return stdnum_cups.compact(cups)

@@ -1,0 +1,73 @@
+from datetime import date, datetime
+from typing import Any
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from tarifaro.accounts.models import User
+from tarifaro.core.errors import ApplicationError, ConflictError
+from tarifaro.pricing.zones import get_zone
+from tarifaro.supplies.cups import get_base_cups
+from tarifaro.supplies.models import Supply
+from tarifaro.tariffs.models import Tariff
+from tarifaro.tariffs.selectors import list_visible_tariffs
+from tarifaro.tariffs.typed_prices import create_private_tariff
+
+TARIFF_KEYS = {"current_tariff_id", "current_prices"}
+
+
+@transaction.atomic
+def create_supply(user: User, values: dict[str, Any], now: datetime) -> Supply:
+    # The row lock serializes a user's concurrent creations.
+    User.objects.select_for_update(no_key=True).get(id=user.id)
+    if user.supplies.filter(cups__startswith=get_base_cups(values["cups"])).exists():
+        raise ConflictError("cups_duplicate", "The user already has a supply with this cups.")
+    return save_supply(Supply(user=user), values, now)
+
+
+@transaction.atomic
+def update_supply(supply: Supply, changes: dict[str, Any], now: datetime) -> Supply:
+    supply.refresh_from_db(from_queryset=Supply.objects.select_for_update(no_key=True))
+    # Stored readings were converted from local time with the supply's time zone.
+    if get_zone(changes.get("postcode", supply.postcode)).time_zone != supply.zone.time_zone:
+        raise ApplicationError("time_zone_changed", "postcode must stay in the same time zone.")
+    return save_supply(supply, changes, now)
+
+
+def save_supply(supply: Supply, values: dict[str, Any], now: datetime) -> Supply:
+    for field_name in values.keys() - TARIFF_KEYS:
+        setattr(supply, field_name, values[field_name])
+    if values.keys() & TARIFF_KEYS:
+        supply.current_tariff = resolve_current_tariff(supply, values, timezone.localdate(now))
+    supply.data_changed_at = now
+    supply.save()
+    delete_unused_private_tariffs(supply.user)
+    return supply
+
+
+def resolve_current_tariff(supply: Supply, values: dict[str, Any], today: date) -> Tariff | None:
+    if prices := values.get("current_prices"):
+        return create_private_tariff(
+            owner=supply.user, kind=supply.kind, prices=prices, today=today
+        )
+    if tariff_id := values.get("current_tariff_id"):
+        tariffs = list_visible_tariffs(supply.user_id)
+        return get_object_or_404(tariffs, id=tariff_id, kind=supply.kind)
+    return None
+
+
+@transaction.atomic
+def delete_supply(supply: Supply) -> None:
+    supply.delete()
+    delete_unused_private_tariffs(supply.user)
+
+
+def delete_unused_private_tariffs(user: User) -> None:
+    Tariff.objects.filter(owner=user, supply=None).delete()
+
+
+def mark_data_changed(supply: Supply, now: datetime) -> None:
+    """Invalidate the supply's stored comparison after a change to its readings or bills."""
+    supply.data_changed_at = now
+    supply.save(update_fields=["data_changed_at"])

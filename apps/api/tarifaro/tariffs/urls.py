@@ -1,0 +1,8 @@
+from django.urls import path, re_path
+
+from tarifaro.tariffs import views
+
+urlpatterns = [
+    path("tariffs", views.TariffListView.as_view()),
+    re_path(r"^logos/(?P<file_name>[\w.-]+)$", views.LogoView.as_view()),
+]
