@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import type { Schemas } from "@/lib/api/types";
+import { useFormatter } from "@/lib/format";
+
+type RankingFooterProps = { comparison: Schemas["ComparisonResult"] };
+
+export function RankingFooter({ comparison }: RankingFooterProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  return (
+    <View className="gap-3 pt-3">
+      <Text variant="caption" className="text-center">
+        {t("compare.method")}
+        {comparison.rates_expired_on &&
+          ` ${t("compare.ratesExpired", { date: formatter.formatDate(comparison.rates_expired_on) })}`}
+      </Text>
+      <Button
+        needsServer
+        variant="outline"
+        icon="document-attach-outline"
+        label={t("compare.importMore")}
+        onPress={() =>
+          navigation.navigate("ConsumptionImport", {
+            supplyId: comparison.supply_id,
+          })
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { QueryState } from "@/components/query-state";
+import { ScrollContent } from "@/components/screen/scroll-content";
+import { useApi } from "@/lib/runtime";
+import { useSupply } from "@/lib/supply";
+
+import { MissingDataPrompt } from "./_/missing-data-prompt";
+import { Ranking } from "./_/ranking";
+
+export function CompareScreen() {
+  const supply = useSupply();
+  const comparisonQuery = useApi().useQuery("post", "/comparisons", {
+    body: { supply_id: supply.id },
+  });
+  return (
+    <QueryState query={comparisonQuery}>
+      {comparison =>
+        comparison.missing_data === "consumption" ? (
+          <ScrollContent isRefreshable>
+            <MissingDataPrompt missingData="consumption" />
+          </ScrollContent>
+        ) : (
+          <Ranking comparison={comparison} />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { IconDisc } from "@/components/ui/icon-disc";
+import { ListItem } from "@/components/ui/list-item";
+import { Notice } from "@/components/ui/notice";
+import { StatTile } from "@/components/ui/stat-tile";
+import type { Schemas } from "@/lib/api/types";
+import { useFormatter } from "@/lib/format";
+import { isSaving } from "@/lib/savings";
+
+type SupplyCardProps = { supply: Schemas["SupplySummary"] };
+
+export function SupplyCard({ supply }: SupplyCardProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const tariffName =
+    supply.tariff_name === null
+      ? t("home.tariffUnknown")
+      : supply.tariff_name || t("home.typedPrices");
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate("Supply", { supplyId: supply.supply_id })
+      }
+    >
+      <ListItem
+        leading={<IconDisc name="flash" />}
+        title={supply.alias}
+        description={`${t(`supply.kinds.${supply.kind}`)} · ${tariffName}`}
+        trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+      />
+      {supply.missing_data && (
+        <Notice message={t(`compare.missing.${supply.missing_data}.title`)} />
+      )}
+      {supply.best_saving_eur !== null && (
+        <View className="flex-row gap-2">
+          {supply.last_month && supply.last_month_eur !== null && (
+            <StatTile
+              label={t("home.monthCost", {
+                month: formatter.formatDate(
+                  supply.last_month,
+                  "shortMonthYear",
+                ),
+              })}
+              value={formatter.formatEuros(supply.last_month_eur, 2)}
+            />
+          )}
+          {isSaving(supply.best_saving_eur) ? (
+            <StatTile
+              isSaving
+              label={t("home.saving")}
+              value={`${formatter.formatEuros(supply.best_saving_eur)}${t("common.perYearShort")}`}
+            />
+          ) : (
+            <StatTile
+              label={t("compare.badges.current")}
+              value={t("home.alreadyBest")}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}

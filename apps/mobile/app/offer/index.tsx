@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import { QueryState } from "@/components/query-state";
+import { Screen } from "@/components/screen/screen";
+import { ScrollContent } from "@/components/screen/scroll-content";
+import { SupplierLogo } from "@/components/supplier-logo";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useFormatter } from "@/lib/format";
+import { openLink } from "@/lib/links";
+import { useApi } from "@/lib/runtime";
+
+import { CostCard } from "./_/cost-card";
+import { FormulaSection } from "./_/formula-section";
+
+export function OfferScreen({ route }: ScreenProps<"Offer">) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { supplyId, tariffId } = route.params;
+  const breakdownQuery = useApi().useQuery(
+    "get",
+    "/supplies/{supply_id}/offers/{tariff_id}",
+    {
+      params: { path: { supply_id: supplyId, tariff_id: tariffId } },
+    },
+  );
+  const offer = breakdownQuery.data?.offer;
+  return (
+    <Screen
+      title={offer?.name ?? t("offer.title")}
+      subtitle={offer?.supplier}
+      action={
+        offer && <SupplierLogo name={offer.supplier} logoUrl={offer.logo_url} />
+      }
+    >
+      <QueryState query={breakdownQuery}>
+        {breakdown => (
+          <ScrollContent isRefreshable>
+            <CostCard breakdown={breakdown} />
+            <FormulaSection breakdown={breakdown} />
+            {breakdown.url !== "" && (
+              <Button
+                icon="open-outline"
+                label={t("offer.openSupplier")}
+                onPress={() => openLink(breakdown.url)}
+              />
+            )}
+            <Text variant="caption" className="text-center">
+              {t("offer.checkedOn", {
+                date: formatter.formatDate(breakdown.checked_on),
+              })}
+              {"\n"}
+              {t("offer.noContact")}
+            </Text>
+          </ScrollContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, View } from "react-native";
+
+import { EmptyState } from "@/components/empty-state";
+import { QueryState } from "@/components/query-state";
+import { ListContent } from "@/components/screen/list-content";
+import { Screen } from "@/components/screen/screen";
+import { Card } from "@/components/ui/card";
+import { Input } from "@/components/ui/input";
+import type { Schemas } from "@/lib/api/types";
+import { useApi } from "@/lib/runtime";
+import { matchesSearch } from "@/lib/search";
+
+import { TariffRow } from "./tariff-row";
+
+type TariffPickerProps = {
+  onSelect: (tariff: Schemas["Tariff"]) => void;
+  onClose: () => void;
+};
+
+export function TariffPicker({ onSelect, onClose }: TariffPickerProps) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const tariffsQuery = useApi().useQuery("get", "/tariffs");
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      onRequestClose={onClose}
+    >
+      <Screen title={t("supply.tariff.title")} onBack={onClose}>
+        <View className="px-4 pb-3">
+          <Input
+            aria-label={t("supply.tariff.searchLabel")}
+            placeholder={t("supply.tariff.searchLabel")}
+            inputMode="search"
+            autoCorrect={false}
+            value={search}
+            onChangeText={setSearch}
+          />
+        </View>
+        <QueryState query={tariffsQuery}>
+          {tariffs => (
+            <ListContent
+              data={tariffs.filter(tariff =>
+                matchesSearch(`${tariff.supplier} ${tariff.name}`, search),
+              )}
+              keyExtractor={tariff => tariff.id}
+              renderItem={({ item }) => (
+                <Card onPress={() => onSelect(item)}>
+                  <TariffRow tariff={item} />
+                </Card>
+              )}
+              ListEmptyComponent={
+                <EmptyState
+                  icon="search"
+                  title={t("supply.tariff.notFound")}
+                  message={t("supply.tariff.notFoundHint")}
+                />
+              }
+            />
+          )}
+        </QueryState>
+      </Screen>
+    </Modal>
+  );
+}

@@ -1,0 +1,28 @@
+import { SupplierLogo } from "@/components/supplier-logo";
+import { ListItem } from "@/components/ui/list-item";
+import type { Schemas } from "@/lib/api/types";
+import { useFormatter } from "@/lib/format";
+
+type TariffRowProps = { tariff: Schemas["Tariff"] };
+
+export function TariffRow({ tariff }: TariffRowProps) {
+  const formatter = useFormatter();
+  const prices =
+    tariff.type === "fixed"
+      ? [tariff.energy_price_p1]
+      : [
+          tariff.energy_price_p1,
+          tariff.energy_price_p2,
+          tariff.energy_price_p3,
+        ];
+  const priceText = `${prices.map(price => formatter.formatNumber(price, 6)).join(" · ")}\u00a0€/kWh`;
+  return (
+    <ListItem
+      leading={
+        <SupplierLogo name={tariff.supplier ?? ""} logoUrl={tariff.logo_url} />
+      }
+      title={tariff.name}
+      description={`${tariff.supplier}\n${priceText}`}
+    />
+  );
+}

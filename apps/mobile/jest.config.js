@@ -1,0 +1,43 @@
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@rn-primitives",
+  "@shopify/flash-list",
+  "d3-",
+  "internmap",
+];
+
+function createProject(platform) {
+  // The preset leaves React Compiler off, and the app is built with it.
+  const babel = [
+    "babel-jest",
+    {
+      caller: {
+        name: "metro",
+        bundler: "jest",
+        platform,
+        supportsReactCompiler: true,
+      },
+    },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/tests/**/*.test.{ts,tsx}"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map(createProject),
+};

@@ -1,0 +1,20 @@
+import NetInfo from "@react-native-community/netinfo";
+
+import type { Connectivity } from "@/lib/services";
+
+export function createConnectivity(apiUrl: string): Connectivity {
+  // NetInfo's default probe goes to a third party.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/ping`,
+    reachabilityTest: async response => response.status === 204,
+  });
+  return {
+    addListener: listener =>
+      // null means not yet known, which counts as online.
+      NetInfo.addEventListener(state =>
+        listener(
+          state.isConnected !== false && state.isInternetReachable !== false,
+        ),
+      ),
+  };
+}

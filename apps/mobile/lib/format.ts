@@ -1,0 +1,95 @@
+import { type Language, useLanguage } from "@/lib/i18n";
+
+const NO_BREAK_SPACE = "\u00a0";
+const DATE_STYLES = {
+  full: { day: "numeric", month: "short", year: "numeric" },
+  monthYear: { month: "long", year: "numeric" },
+  shortMonthYear: { month: "short", year: "numeric" },
+  monthInitial: { month: "narrow" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Formats numbers and dates for one locale. A unit never wraps away from its number. */
+export class Formatter {
+  // Constructing an Intl formatter is slow on Hermes.
+  private readonly numberFormats = new Map<string, Intl.NumberFormat>();
+
+  constructor(private readonly locale: string) {}
+
+  formatNumber(value: number, maxDecimals = 0): string {
+    return this.applyFormat(value, { maximumFractionDigits: maxDecimals });
+  }
+
+  formatEuros(amount: number, decimals = 0): string {
+    return this.formatCurrency(amount, decimals, decimals);
+  }
+
+  formatUnitPrice(price: number): string {
+    return this.formatCurrency(price, 3, 6);
+  }
+
+  formatQuantity(value: number, unit: string, maxDecimals = 0): string {
+    return `${this.formatNumber(value, maxDecimals)}${NO_BREAK_SPACE}${unit}`;
+  }
+
+  formatPercent(percent: number): string {
+    return this.applyFormat(percent / 100, {
+      style: "percent",
+      maximumFractionDigits: 2,
+    });
+  }
+
+  /** Formats a value as the initial text of a decimal field. */
+  formatInput(value: number | null | undefined): string {
+    if (value === null || value === undefined) return "";
+    return this.applyFormat(value, {
+      maximumFractionDigits: 8,
+      useGrouping: false,
+    });
+  }
+
+  /** Formats the calendar date written in `isoDate`, whatever the phone's time zone. */
+  formatDate(
+    isoDate: string,
+    style: keyof typeof DATE_STYLES = "full",
+  ): string {
+    const options = { ...DATE_STYLES[style], timeZone: "UTC" };
+    return new Date(isoDate.slice(0, 10)).toLocaleDateString(
+      this.locale,
+      options,
+    );
+  }
+
+  private formatCurrency(
+    amount: number,
+    minDecimals: number,
+    maxDecimals: number,
+  ): string {
+    return this.applyFormat(amount, {
+      style: "currency",
+      currency: "EUR",
+      minimumFractionDigits: minDecimals,
+      maximumFractionDigits: maxDecimals,
+    });
+  }
+
+  private applyFormat(
+    value: number,
+    options: Intl.NumberFormatOptions,
+  ): string {
+    const key = JSON.stringify(options);
+    const numberFormat =
+      this.numberFormats.get(key) ??
+      new Intl.NumberFormat(this.locale, options);
+    this.numberFormats.set(key, numberFormat);
+    return numberFormat.format(value);
+  }
+}
+
+const formatters: Record<Language, Formatter> = {
+  es: new Formatter("es-ES"),
+  en: new Formatter("en-GB"),
+};
+
+export function useFormatter(): Formatter {
+  return formatters[useLanguage()];
+}

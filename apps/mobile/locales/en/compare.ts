@@ -1,0 +1,83 @@
+export const compare = {
+  tab: "Compare",
+  saving: "You now pay {{current}} a year. You could save",
+  bestCost: "With the best offer you would pay",
+  currentCost: "You now pay",
+  alreadyBest:
+    "You already have the best tariff: none of these offers would cost you less.",
+  basis_one: "{{count}} offer · {{hours}} hours from your meter",
+  basis_other: "{{count}} offers · {{hours}} hours from your meter",
+  partialData: "Partial data",
+  partialDataHint:
+    "We work out the year from {{days}} days. Twelve months give a more reliable result.",
+  saves: "You save {{amount}}",
+  costsMore: "{{amount}} more",
+  method:
+    "We rank by first-year cost alone, with taxes and your current contracted power.",
+  ratesExpired:
+    "One regulated value is the last we know of, in force until {{date}}.",
+  importMore: "Import more consumption",
+  filterLabel: "Offer type",
+  filters: {
+    all: "All",
+    fixed: "Fixed price",
+    tou: "Time of use",
+    surplus: "Pay for surplus",
+    special: "Special discount",
+  },
+  types: { fixed: "Fixed price", tou: "Time of use" },
+  badges: {
+    current: "Your tariff",
+    second_home: "Second home",
+    seasonal: "Seasonal",
+    solar: "Solar",
+    electric_vehicle: "Electric car",
+    surplus_price_unknown: "No known surplus price",
+  },
+  split: { fixed: "Fixed", energy: "Energy", surplus: "Surplus" },
+  reasons: {
+    off_peak_use:
+      "{{percent}} of your use is off-peak, so a time-of-use tariff suits you.",
+    daytime_use:
+      "{{percent}} of your use is outside off-peak hours, so one low price all day suits you.",
+    low_fixed_cost:
+      "With your use, low fixed charges pay off: they are {{percent}} of the best offer's cost.",
+    surplus:
+      "The best offer pays well for your surplus, which takes {{percent}} off your bill.",
+  },
+  noOffers: {
+    title: "No offers for you right now",
+    message:
+      "No offer in the catalogue accepts this supply. Check its details or come back later.",
+  },
+  missing: {
+    consumption: {
+      title: "We need your consumption to compare",
+      message:
+        "We need a bill, or a file with at least 30 days of hourly consumption.",
+      action: "Import a file",
+    },
+    current_tariff: {
+      title: "Tell us your tariff to see the saving",
+      message: "Without your current prices we can't tell what you would save.",
+      action: "Add my tariff",
+    },
+    current_surplus_price: {
+      title: "We need your surplus price",
+      message:
+        "We don't know what you're paid for it. Add it under “My prices” to see the saving.",
+      action: "Add the price",
+    },
+    export_readings: {
+      title: "We need your surplus readings",
+      message:
+        "These costs leave out what you export to the grid, so we can't work out your saving yet.",
+      action: "Import a file with surplus",
+    },
+  },
+  errors: {
+    consumption_missing: "There isn't enough consumption to work this out.",
+    rate_missing:
+      "A regulated value is missing and we won't give you a wrong figure. Try again later.",
+  },
+};

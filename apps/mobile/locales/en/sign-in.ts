@@ -1,0 +1,26 @@
+export const signIn = {
+  tagline: "The tariff that suits you, worked out from what you really use.",
+  independence:
+    "Free and independent. We sell no energy and take no commission.",
+  title: "Sign in or create your account",
+  email: "Email",
+  emailPlaceholder: "you@example.com",
+  emailInvalid: "Enter a valid email address.",
+  sendCode: "Send me a code",
+  codeTitle: "Check your email",
+  code: "6-digit code",
+  codeHint: "We sent it to {{email}}. It expires in 10 minutes.",
+  codeInvalid: "The code has 6 digits.",
+  codeResent: "We've sent you a new code.",
+  submit: "Sign in",
+  resendCode: "Resend code",
+  changeEmail: "Change email",
+  errors: {
+    code_incorrect: "That code isn't right.",
+    code_expired:
+      "The code has expired or was already used. Ask for a new one.",
+    sign_in_locked: "Too many wrong codes. Try again in {{minutes}} min.",
+    email_not_sent:
+      "We couldn't send the email. Check the address and try again.",
+  },
+};

@@ -1,0 +1,89 @@
+export const supply = {
+  title: "Supply",
+  add: "New supply",
+  edit: "Edit supply",
+  saved: "Changes saved.",
+  kinds: { electricity: "Electricity" },
+  form: {
+    alias: "Name",
+    aliasPlaceholder: "Home",
+    cupsHint:
+      "Your supply point's code. It starts with ES and is on every bill.",
+    cupsFixed:
+      "Your supply point's code never changes. For another one, add a new supply.",
+    cupsFormat:
+      "A CUPS has ES, 16 digits and 2 letters, and sometimes 2 more characters.",
+    postcode: "Postcode",
+    postcodeHint: "It sets your taxes and time periods.",
+    postcodeInvalid: "Enter a 5-digit Spanish postcode.",
+  },
+  power: {
+    title: "Contracted power",
+    description: "It's on your bill. Most homes have 3.45 to 5.75 kW.",
+    p1: "Peak, P1 (kW)",
+    p1Hint: "Working days from 8:00 to midnight.",
+    p2: "Off-peak, P2 (kW)",
+    p2Hint: "Nights and weekends. Leave it empty if it's the same.",
+  },
+  home: {
+    title: "Your home",
+    description: "Some offers exist only for these cases.",
+    second_home: "It's a second home",
+    seasonal: "I only use it in some seasons",
+    has_solar: "I export surplus from solar panels",
+    has_electric_vehicle: "I charge an electric car",
+  },
+  tariff: {
+    title: "Your current tariff",
+    sources: {
+      catalogue: "Catalogue",
+      typed: "My prices",
+      unknown: "Not sure",
+    },
+    hints: {
+      catalogue:
+        "If your bill shows other prices, use “My prices” for a more accurate saving.",
+      typed: "Copy them from your bill, before taxes and with every decimal.",
+      unknown:
+        "You'll see the offers ranked, but not what you save. You can add it later.",
+    },
+    search: "Find my tariff",
+    change: "Choose another",
+    searchLabel: "Supplier or tariff",
+    required: "Find your tariff, enter your prices or choose “Not sure”.",
+    notFound: "Not in the catalogue",
+    notFoundHint:
+      "Go back and copy the prices from your bill into “My prices”.",
+  },
+  prices: {
+    hasPeriods: "The price depends on the hour",
+    energy: "Energy (€/kWh)",
+    energyP1: "Peak energy, P1 (€/kWh)",
+    energyP2: "Mid-peak energy, P2 (€/kWh)",
+    energyP3: "Off-peak energy, P3 (€/kWh)",
+    powerUnit: "Your bill gives the power price per",
+    units: { day: "Day", month: "Month", year: "Year" },
+    powerP1: "Peak power (€/kW)",
+    powerP2: "Off-peak power (€/kW)",
+    discount: "Energy discount (%)",
+    discountHint: "Optional. Only if it's on a line of its own.",
+    fee: "Fees and services (€/month)",
+    feeHint: "Optional. Leave out the meter rental.",
+    surplus: "Surplus (€/kWh)",
+    surplusHint: "Only with solar panels. Enter 0 if you aren't paid for it.",
+  },
+  delete: {
+    action: "Delete supply",
+    title: "Delete this supply?",
+    message: "All its data goes with it. This can't be undone.",
+    done: "Supply deleted.",
+  },
+  errors: {
+    cups_invalid: "The check letters don't match. Check the CUPS on your bill.",
+    cups_duplicate: "You already have a supply with this CUPS.",
+    power_price_implausible:
+      "The power price looks wrong. Check whether it's per day, month or year.",
+    time_zone_changed:
+      "That postcode is in another time zone. Delete the supply and add it again.",
+  },
+};

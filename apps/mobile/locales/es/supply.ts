@@ -1,0 +1,90 @@
+export const supply = {
+  title: "Suministro",
+  add: "Nuevo suministro",
+  edit: "Editar suministro",
+  saved: "Cambios guardados.",
+  kinds: { electricity: "Luz" },
+  form: {
+    alias: "Nombre",
+    aliasPlaceholder: "Casa",
+    cupsHint:
+      "El código de tu punto de suministro. Empieza por ES y sale en cualquier factura.",
+    cupsFixed:
+      "El código de tu punto de suministro no cambia. Para otro, añade un suministro nuevo.",
+    cupsFormat:
+      "Un CUPS tiene ES, 16 cifras y 2 letras, y a veces 2 caracteres más.",
+    postcode: "Código postal",
+    postcodeHint: "De él dependen tus impuestos y horarios.",
+    postcodeInvalid: "Escribe un código postal español de 5 cifras.",
+  },
+  power: {
+    title: "Potencia contratada",
+    description: "Sale en tu factura. Lo habitual es entre 3,45 y 5,75 kW.",
+    p1: "Punta, P1 (kW)",
+    p1Hint: "Días laborables de 8 a 24 h.",
+    p2: "Valle, P2 (kW)",
+    p2Hint: "Noches y fines de semana. Déjalo vacío si es la misma.",
+  },
+  home: {
+    title: "Tu vivienda",
+    description: "Hay ofertas que solo existen para estos casos.",
+    second_home: "Es una segunda vivienda",
+    seasonal: "Solo la uso por temporadas",
+    has_solar: "Vierto excedentes de placas solares",
+    has_electric_vehicle: "Cargo un coche eléctrico",
+  },
+  tariff: {
+    title: "Tu tarifa actual",
+    sources: {
+      catalogue: "Del catálogo",
+      typed: "Mis precios",
+      unknown: "No la sé",
+    },
+    hints: {
+      catalogue:
+        "Si tu factura muestra otros precios, usa «Mis precios»: el ahorro será más exacto.",
+      typed: "Cópialos de tu factura, sin impuestos y con todos los decimales.",
+      unknown:
+        "Verás las ofertas ordenadas, pero no cuánto ahorras. Puedes indicarla más tarde.",
+    },
+    search: "Buscar mi tarifa",
+    change: "Elegir otra",
+    searchLabel: "Compañía o tarifa",
+    required: "Busca tu tarifa, escribe tus precios o marca «No la sé».",
+    notFound: "No está en el catálogo",
+    notFoundHint:
+      "Vuelve atrás y copia los precios de tu factura en «Mis precios».",
+  },
+  prices: {
+    hasPeriods: "El precio cambia según la hora",
+    energy: "Energía (€/kWh)",
+    energyP1: "Energía punta, P1 (€/kWh)",
+    energyP2: "Energía llano, P2 (€/kWh)",
+    energyP3: "Energía valle, P3 (€/kWh)",
+    powerUnit: "Tu factura da el precio de la potencia por",
+    units: { day: "Día", month: "Mes", year: "Año" },
+    powerP1: "Potencia punta (€/kW)",
+    powerP2: "Potencia valle (€/kW)",
+    discount: "Descuento en la energía (%)",
+    discountHint: "Opcional. Solo si sale en una línea aparte.",
+    fee: "Cuotas y servicios (€/mes)",
+    feeHint: "Opcional. Sin contar el alquiler del contador.",
+    surplus: "Excedentes (€/kWh)",
+    surplusHint: "Solo con placas solares. Escribe 0 si no te los pagan.",
+  },
+  delete: {
+    action: "Eliminar suministro",
+    title: "¿Eliminar este suministro?",
+    message: "Borraremos también todos sus datos. No se puede deshacer.",
+    done: "Suministro eliminado.",
+  },
+  errors: {
+    cups_invalid:
+      "Las letras de control no coinciden. Revisa el CUPS en tu factura.",
+    cups_duplicate: "Ya tienes un suministro con este CUPS.",
+    power_price_implausible:
+      "El precio de la potencia no cuadra. Revisa si es por día, por mes o por año.",
+    time_zone_changed:
+      "Ese código postal tiene otro huso horario. Elimina el suministro y añádelo de nuevo.",
+  },
+};

@@ -1,0 +1,97 @@
+import { fakeSecureStorage } from "@/dev/fakes/secure-storage";
+import { createErrorResponse, InMemoryApi } from "@/dev/in-memory-api";
+import { createApiClient } from "@/lib/api/client";
+import { UnreachableError } from "@/lib/api/errors";
+import { TIMEOUT_MS } from "@/lib/api/retry";
+import { Session } from "@/lib/session";
+import { ACCOUNT, TOKENS } from "@/tests/support/factories";
+
+const NEW_TOKENS = { access_token: "access-2", refresh_token: "refresh-2" };
+
+async function createClient(fetch) {
+  const session = new Session(fakeSecureStorage);
+  await session.saveTokens(TOKENS);
+  return {
+    session,
+    client: createApiClient({ apiUrl: "http://api.test", fetch }, session),
+  };
+}
+
+function createApiWithExpiredToken(refreshResponse) {
+  return new InMemoryApi({
+    "GET /account": ({ headers }) =>
+      headers.get("Authorization") === "Bearer access-2"
+        ? ACCOUNT
+        : createErrorResponse(401, "authentication_failed"),
+    "POST /auth/refresh": refreshResponse,
+  });
+}
+
+afterEach(() => jest.useRealTimers());
+
+test("concurrent 401 responses share one token refresh", async () => {
+  const api = createApiWithExpiredToken(NEW_TOKENS);
+  const { client } = await createClient(api.fetch);
+
+  const results = await Promise.all([
+    client.GET("/account"),
+    client.GET("/account"),
+  ]);
+
+  expect(results.map(result => result.data)).toEqual([ACCOUNT, ACCOUNT]);
+  expect(api.listRequests("POST /auth/refresh")).toHaveLength(1);
+});
+
+test.each([
+  [
+    "a network failure",
+    () => Promise.reject(new TypeError("Network request failed")),
+  ],
+  ["a server error", () => createErrorResponse(503, "service_unavailable")],
+])(
+  "%s during the refresh keeps the session",
+  async (_name, refreshResponse) => {
+    const { client, session } = await createClient(
+      createApiWithExpiredToken(refreshResponse).fetch,
+    );
+
+    await expect(client.GET("/account")).rejects.toBeDefined();
+
+    expect(session.getTokens()).toEqual(TOKENS);
+  },
+);
+
+test("a retried write repeats its idempotency key", async () => {
+  const sendResponse = jest
+    .fn()
+    .mockRejectedValueOnce(new TypeError("Network request failed"))
+    .mockResolvedValue(null);
+  const api = new InMemoryApi({ "POST /auth/email-codes": sendResponse });
+  const { client } = await createClient(api.fetch);
+
+  await client.POST("/auth/email-codes", {
+    body: { email: "casa@example.com" },
+  });
+
+  const keys = api
+    .listRequests("POST /auth/email-codes")
+    .map(request => request.headers.get("Idempotency-Key"));
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test("a request that times out is retried exactly once", async () => {
+  const fetch = jest.fn(
+    (_request, { signal }) =>
+      new Promise((_resolve, reject) =>
+        signal.addEventListener("abort", reject),
+      ),
+  );
+  const { client } = await createClient(fetch);
+  jest.useFakeTimers();
+
+  const failure = client.GET("/account").catch(error => error);
+  await jest.advanceTimersByTimeAsync(3 * TIMEOUT_MS);
+
+  expect(await failure).toBeInstanceOf(UnreachableError);
+  expect(fetch).toHaveBeenCalledTimes(2);
+});

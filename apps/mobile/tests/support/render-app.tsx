@@ -1,0 +1,73 @@
+import { act, render, screen, userEvent } from "@testing-library/react-native";
+
+import { App } from "@/app/root";
+import { fakeSecureStorage } from "@/dev/fakes/secure-storage";
+import { InMemoryApi } from "@/dev/in-memory-api";
+import { TOKENS_KEY } from "@/lib/session";
+
+import {
+  ACCOUNT,
+  buildBreakdown,
+  buildComparison,
+  buildSupply,
+  buildSupplySummary,
+  buildTariff,
+  TOKENS,
+} from "./factories";
+
+const DEFAULT_ROUTES = {
+  "GET /account": ACCOUNT,
+  "GET /summary": { total_saving_eur: 172, supplies: [buildSupplySummary()] },
+  "GET /tariffs": [
+    buildTariff(),
+    buildTariff({
+      id: "tariff-2",
+      supplier: "Ficticia Luz",
+      name: "Tres Periodos",
+    }),
+  ],
+  "GET /supplies/{supply_id}": buildSupply(),
+  "POST /comparisons": buildComparison(),
+  "GET /supplies/{supply_id}/offers/{tariff_id}": buildBreakdown(),
+};
+
+/** Renders the whole app on an in-memory API. `routes` and `services` override the defaults. */
+export async function renderApp({
+  routes = {},
+  services = {},
+  isSignedIn = true,
+  isOnline = true,
+} = {}) {
+  if (isSignedIn)
+    await fakeSecureStorage.setItem(TOKENS_KEY, JSON.stringify(TOKENS));
+  const api = new InMemoryApi({ ...DEFAULT_ROUTES, ...routes });
+  let notifyConnectivity = _isOnline => {};
+  const connectivity = {
+    addListener(listener) {
+      notifyConnectivity = listener;
+      listener(isOnline);
+      return () => {};
+    },
+  };
+  render(
+    <App
+      services={{
+        apiUrl: "http://api.test",
+        fetch: api.fetch,
+        secureStorage: fakeSecureStorage,
+        connectivity,
+        ...services,
+      }}
+    />,
+  );
+  await screen.findByText("Tarifaro");
+  return { api, setOnline: value => act(() => notifyConnectivity(value)) };
+}
+
+export async function pressControl(name, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
