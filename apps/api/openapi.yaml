@@ -7,455 +7,513 @@ paths:
     get:
       operationId: account_retrieve
       tags:
-        - account
+      - account
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Account"
-          description: ""
+                $ref: '#/components/schemas/Account'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
     patch:
       operationId: account_partial_update
       tags:
-        - account
+      - account
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/PatchedAccountUpdateRequest"
+              $ref: '#/components/schemas/PatchedAccountUpdateRequest'
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Account"
-          description: ""
+                $ref: '#/components/schemas/Account'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/email-codes:
     post:
       operationId: auth_email_codes_create
       description: Email a six-digit sign-in code.
       tags:
-        - auth
+      - auth
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/EmailCodeRequest"
+              $ref: '#/components/schemas/EmailCodeRequest'
         required: true
       responses:
-        "204":
+        '204':
           description: No response body
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/refresh:
     post:
       operationId: auth_refresh_create
       description: Exchange a refresh token for a new token pair.
       tags:
-        - auth
+      - auth
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/RefreshTokenRequest"
+              $ref: '#/components/schemas/RefreshTokenRequest'
         required: true
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/TokenPair"
-          description: ""
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/sessions:
     post:
       operationId: auth_sessions_create
       description: Sign in with an emailed code. The first sign-in creates the account.
       tags:
-        - auth
+      - auth
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/EmailSignInRequest"
+              $ref: '#/components/schemas/EmailSignInRequest'
         required: true
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/TokenPair"
-          description: ""
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/sign-out:
     post:
       operationId: auth_sign_out_create
       description: Revoke the session's access and refresh tokens.
       tags:
-        - auth
+      - auth
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/RefreshTokenRequest"
+              $ref: '#/components/schemas/RefreshTokenRequest'
         required: true
       responses:
-        "204":
+        '204':
           description: No response body
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /comparisons:
     post:
       operationId: comparisons_create
-      description:
-        Rank the eligible offers by what the supply's consumption would
+      description: Rank the eligible offers by what the supply's consumption would
         have cost.
       tags:
-        - comparisons
+      - comparisons
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/ComparisonRequest"
+              $ref: '#/components/schemas/ComparisonRequest'
         required: true
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ComparisonResult"
-          description: ""
+                $ref: '#/components/schemas/ComparisonResult'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /consumption/imports:
     post:
       operationId: consumption_imports_create
-      description:
-        Merge the hours of a CSV, Excel or ZIP file into a supply. A failure
+      description: Merge the hours of a CSV, Excel or ZIP file into a supply. A failure
         stores nothing.
       tags:
-        - consumption
+      - consumption
       requestBody:
         content:
           multipart/form-data:
             schema:
-              $ref: "#/components/schemas/ConsumptionImportRequest"
+              $ref: '#/components/schemas/ConsumptionImportRequest'
         required: true
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "201":
+        '201':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ImportSummary"
-          description: ""
+                $ref: '#/components/schemas/ImportSummary'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /logos/{file_name}:
     get:
       operationId: logos_retrieve
-      description:
-        Base of the views that need no token. Every other view requires
+      description: Base of the views that need no token. Every other view requires
         one.
       parameters:
-        - in: path
-          name: file_name
-          schema:
-            type: string
-            pattern: ^[\w.-]+$
-          required: true
+      - in: path
+        name: file_name
+        schema:
+          type: string
+          pattern: ^[\w.-]+$
+        required: true
       tags:
-        - logos
+      - logos
       responses:
-        "200":
+        '200':
           content:
             image/*:
               schema:
                 type: string
                 format: binary
-          description: ""
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
+  /market-prices:
+    get:
+      operationId: market_prices_list
+      description: List the hourly PVPC prices of today and, once published, tomorrow.
+      parameters:
+      - in: query
+        name: province
+        schema:
+          type: string
+          minLength: 1
+          default: '28'
+          pattern: ^[0-9]{2}$
+        description: The first two digits of a postcode.
+      tags:
+      - market-prices
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PriceDay'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /ping:
     get:
       operationId: ping_retrieve
       description: Tell the app that the API is reachable.
       tags:
-        - ping
+      - ping
       responses:
-        "204":
+        '204':
           description: No response body
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
+  /social-discount/assessments:
+    post:
+      operationId: social_discount_assessments_create
+      description: Assess a household's eligibility for the social discount. Nothing
+        is stored.
+      tags:
+      - social-discount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApplicantRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assessment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /summary:
     get:
       operationId: summary_retrieve
       description: Summarize each supply, recomputing the comparisons that are stale.
       tags:
-        - summary
+      - summary
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/HomeSummary"
-          description: ""
+                $ref: '#/components/schemas/HomeSummary'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /supplies:
     get:
       operationId: supplies_list
       tags:
-        - supplies
+      - supplies
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
                 type: array
                 items:
-                  $ref: "#/components/schemas/Supply"
-          description: ""
+                  $ref: '#/components/schemas/Supply'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
     post:
       operationId: supplies_create
       tags:
-        - supplies
+      - supplies
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/SupplyCreateRequest"
+              $ref: '#/components/schemas/SupplyCreateRequest'
         required: true
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "201":
+        '201':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Supply"
-          description: ""
+                $ref: '#/components/schemas/Supply'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /supplies/{supply_id}:
     get:
       operationId: supplies_retrieve
       parameters:
-        - in: path
-          name: supply_id
-          schema:
-            type: string
-            format: uuid
-          required: true
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
       tags:
-        - supplies
+      - supplies
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Supply"
-          description: ""
+                $ref: '#/components/schemas/Supply'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
     patch:
       operationId: supplies_partial_update
       parameters:
-        - in: path
-          name: supply_id
-          schema:
-            type: string
-            format: uuid
-          required: true
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
       tags:
-        - supplies
+      - supplies
       requestBody:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/PatchedSupplyUpdateRequest"
+              $ref: '#/components/schemas/PatchedSupplyUpdateRequest'
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Supply"
-          description: ""
+                $ref: '#/components/schemas/Supply'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
     delete:
       operationId: supplies_destroy
       parameters:
-        - in: path
-          name: supply_id
-          schema:
-            type: string
-            format: uuid
-          required: true
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
       tags:
-        - supplies
+      - supplies
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "204":
+        '204':
           description: No response body
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /supplies/{supply_id}/offers/{tariff_id}:
     get:
       operationId: supplies_offers_retrieve
       description: Break an offer's cost down by bill line and by month.
       parameters:
-        - in: path
-          name: supply_id
-          schema:
-            type: string
-            format: uuid
-          required: true
-        - in: path
-          name: tariff_id
-          schema:
-            type: string
-            format: uuid
-          required: true
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: tariff_id
+        schema:
+          type: string
+          format: uuid
+        required: true
       tags:
-        - supplies
+      - supplies
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/OfferBreakdown"
-          description: ""
+                $ref: '#/components/schemas/OfferBreakdown'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
   /tariffs:
     get:
       operationId: tariffs_list
       description: List the catalogue's offers that are valid today.
       parameters:
-        - in: query
-          name: kind
-          schema:
-            enum:
-              - electricity
-            type: string
-            x-spec-enum-id: 7867f8a7bb1f2a37
-            default: electricity
-            minLength: 1
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - electricity
+          - gas
+          type: string
+          x-spec-enum-id: 51e325f9a2950aa8
+          default: electricity
+          minLength: 1
       tags:
-        - tariffs
+      - tariffs
       security:
-        - jwtAuth: []
+      - jwtAuth: []
       responses:
-        "200":
+        '200':
           content:
             application/json:
               schema:
                 type: array
                 items:
-                  $ref: "#/components/schemas/Tariff"
-          description: ""
+                  $ref: '#/components/schemas/Tariff'
+          description: ''
         default:
           description: Error
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ErrorResponse"
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     Account:
@@ -471,8 +529,8 @@ components:
           readOnly: true
         locale:
           enum:
-            - es
-            - en
+          - es
+          - en
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
           readOnly: true
@@ -481,10 +539,80 @@ components:
           format: date-time
           readOnly: true
       required:
-        - created_at
-        - email
-        - id
-        - locale
+      - created_at
+      - email
+      - id
+      - locale
+    ApplicantRequest:
+      type: object
+      properties:
+        adult_count:
+          type: integer
+          maximum: 20
+          minimum: 1
+        minor_count:
+          type: integer
+          maximum: 20
+          minimum: 0
+        annual_income_eur:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+        is_main_residence:
+          type: boolean
+        has_special_circumstance:
+          type: boolean
+        is_large_family:
+          type: boolean
+        has_minimum_pension:
+          type: boolean
+        has_minimum_living_income:
+          type: boolean
+      required:
+      - adult_count
+      - annual_income_eur
+      - minor_count
+    Assessment:
+      type: object
+      properties:
+        category:
+          enum:
+          - vulnerable
+          - severely_vulnerable
+          - null
+          type: string
+          x-spec-enum-id: 7fd979efc3cfa52e
+          nullable: true
+        reason:
+          enum:
+          - income
+          - large_family
+          - minimum_pension
+          - minimum_living_income
+          - income_above_limit
+          - not_main_residence
+          type: string
+          x-spec-enum-id: 4a71d1f080e66530
+        income_limit_eur:
+          type: number
+          format: double
+        annual_limit_kwh:
+          type: integer
+        discount_percent:
+          type: number
+          format: double
+        percent_valid_to:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - annual_limit_kwh
+      - category
+      - discount_percent
+      - income_limit_eur
+      - percent_valid_to
+      - reason
     ComparisonRequest:
       type: object
       properties:
@@ -492,7 +620,7 @@ components:
           type: string
           format: uuid
       required:
-        - supply_id
+      - supply_id
     ComparisonResult:
       type: object
       properties:
@@ -504,17 +632,23 @@ components:
           format: date-time
         missing_data:
           enum:
-            - consumption
-            - current_tariff
-            - current_surplus_price
-            - export_readings
-            - null
+          - consumption
+          - annual_gas_kwh
+          - market_prices
+          - current_tariff
+          - current_surplus_price
+          - export_readings
+          - null
           type: string
-          x-spec-enum-id: 143d9f58d202ec66
+          x-spec-enum-id: dc617a2323149eda
           nullable: true
         window:
           allOf:
-            - $ref: "#/components/schemas/Window"
+          - $ref: '#/components/schemas/Window'
+          nullable: true
+        gas_year:
+          allOf:
+          - $ref: '#/components/schemas/GasYear'
           nullable: true
         current_annual_eur:
           type: number
@@ -526,11 +660,11 @@ components:
           nullable: true
         last_month:
           allOf:
-            - $ref: "#/components/schemas/MonthCost"
+          - $ref: '#/components/schemas/MonthCost'
           nullable: true
         reason:
           allOf:
-            - $ref: "#/components/schemas/Reason"
+          - $ref: '#/components/schemas/Reason'
           nullable: true
         rates_expired_on:
           type: string
@@ -539,18 +673,24 @@ components:
         results:
           type: array
           items:
-            $ref: "#/components/schemas/RankedOffer"
+            $ref: '#/components/schemas/RankedOffer'
+        unpriced_offers:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnpricedOffer'
       required:
-        - best_saving_eur
-        - current_annual_eur
-        - last_month
-        - missing_data
-        - rates_expired_on
-        - reason
-        - results
-        - run_at
-        - supply_id
-        - window
+      - best_saving_eur
+      - current_annual_eur
+      - gas_year
+      - last_month
+      - missing_data
+      - rates_expired_on
+      - reason
+      - results
+      - run_at
+      - supply_id
+      - unpriced_offers
+      - window
     ConsumptionImportRequest:
       type: object
       properties:
@@ -561,8 +701,8 @@ components:
           type: string
           format: binary
       required:
-        - file
-        - supply_id
+      - file
+      - supply_id
     EmailCodeRequest:
       type: object
       properties:
@@ -573,13 +713,13 @@ components:
           maxLength: 254
         locale:
           enum:
-            - es
-            - en
+          - es
+          - en
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
           default: es
       required:
-        - email
+      - email
     EmailSignInRequest:
       type: object
       properties:
@@ -593,21 +733,54 @@ components:
           minLength: 1
           pattern: ^[0-9]{6}$
       required:
-        - code
-        - email
+      - code
+      - email
+    GasYear:
+      type: object
+      properties:
+        annual_kwh:
+          type: number
+          format: double
+        gas_toll_band:
+          enum:
+          - rl1
+          - rl2
+          - rl3
+          type: string
+          x-spec-enum-id: e19d72869d91feaf
+      required:
+      - annual_kwh
+      - gas_toll_band
     HomeSummary:
       type: object
       properties:
-        total_saving_eur:
-          type: number
-          format: double
         supplies:
           type: array
           items:
-            $ref: "#/components/schemas/SupplySummary"
+            $ref: '#/components/schemas/SupplySummary'
       required:
-        - supplies
-        - total_saving_eur
+      - supplies
+    HourPrice:
+      type: object
+      properties:
+        hour_start:
+          type: string
+          format: date-time
+        clock_hour:
+          type: integer
+        price:
+          type: number
+          format: double
+        is_in_cheapest_run:
+          type: boolean
+        is_in_dearest_run:
+          type: boolean
+      required:
+      - clock_hour
+      - hour_start
+      - is_in_cheapest_run
+      - is_in_dearest_run
+      - price
     ImportSummary:
       type: object
       properties:
@@ -627,45 +800,66 @@ components:
           format: double
           nullable: true
       required:
-        - export_kwh
-        - first_hour_start
-        - hour_count
-        - import_kwh
-        - last_hour_start
+      - export_kwh
+      - first_hour_start
+      - hour_count
+      - import_kwh
+      - last_hour_start
+    IntroPrice:
+      type: object
+      properties:
+        month_count:
+          type: integer
+          nullable: true
+        second_year_eur:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - month_count
+      - second_year_eur
     LineTotal:
       type: object
       properties:
         code:
           enum:
-            - power_p1
-            - power_p2
-            - energy
-            - energy_p1
-            - energy_p2
-            - energy_p3
-            - surcharge
-            - energy_discount
-            - surplus
-            - surplus_above_cap
-            - social_financing
-            - electricity_tax
-            - meter_rental
-            - supplier_fee
-            - vat
-            - igic
-            - ipsi
+          - power_p1
+          - power_p2
+          - power_margin
+          - gas_fixed_term
+          - energy
+          - energy_p1
+          - energy_p2
+          - energy_p3
+          - energy_special
+          - energy_hourly
+          - surcharge
+          - energy_discount
+          - surplus
+          - surplus_above_cap
+          - social_financing
+          - social_discount
+          - electricity_tax
+          - hydrocarbon_tax
+          - meter_rental
+          - supplier_fee
+          - virtual_battery_fee
+          - virtual_battery
+          - vat
+          - igic
+          - ipsi
           type: string
-          x-spec-enum-id: d63efb309187ed11
+          x-spec-enum-id: c54aac164994455c
         quantity:
           type: number
           format: double
         unit:
           enum:
-            - kwh
-            - kw_day
-            - day
-            - eur
-            - null
+          - kwh
+          - kw_day
+          - day
+          - eur
+          - null
           type: string
           x-spec-enum-id: e9401e4ed4c067b3
           nullable: true
@@ -676,11 +870,11 @@ components:
           type: number
           format: double
       required:
-        - amount_eur
-        - code
-        - quantity
-        - unit
-        - unit_price
+      - amount_eur
+      - code
+      - quantity
+      - unit
+      - unit_price
     MonthComparison:
       type: object
       properties:
@@ -695,9 +889,9 @@ components:
           format: double
           nullable: true
       required:
-        - current_eur
-        - month
-        - offer_eur
+      - current_eur
+      - month
+      - offer_eur
     MonthCost:
       type: object
       properties:
@@ -708,46 +902,106 @@ components:
           type: number
           format: double
       required:
-        - month
-        - total_eur
+      - month
+      - total_eur
     OfferBreakdown:
       type: object
       properties:
         offer:
-          $ref: "#/components/schemas/RankedOffer"
-        window:
-          $ref: "#/components/schemas/Window"
+          $ref: '#/components/schemas/RankedOffer'
+        covered_days:
+          type: number
+          format: double
         window_eur:
           type: number
           format: double
         lines:
           type: array
           items:
-            $ref: "#/components/schemas/LineTotal"
+            $ref: '#/components/schemas/LineTotal'
         months:
           type: array
           items:
-            $ref: "#/components/schemas/MonthComparison"
+            $ref: '#/components/schemas/MonthComparison'
+        terms:
+          $ref: '#/components/schemas/OfferTerms'
+        promotions:
+          type: array
+          items:
+            $ref: '#/components/schemas/OfferPromotion'
         checked_on:
           type: string
           format: date
+        rates_expired_on:
+          type: string
+          format: date
+          nullable: true
         url:
           type: string
       required:
-        - checked_on
-        - lines
-        - months
-        - offer
-        - url
-        - window
-        - window_eur
+      - checked_on
+      - covered_days
+      - lines
+      - months
+      - offer
+      - promotions
+      - rates_expired_on
+      - terms
+      - url
+      - window_eur
+    OfferPromotion:
+      type: object
+      properties:
+        text_es:
+          type: string
+        text_en:
+          type: string
+        referral_code:
+          type: string
+        valid_to:
+          type: string
+          format: date
+      required:
+      - referral_code
+      - text_en
+      - text_es
+      - valid_to
+    OfferTerms:
+      type: object
+      properties:
+        intro_price:
+          allOf:
+          - $ref: '#/components/schemas/IntroPrice'
+          nullable: true
+        special_price:
+          allOf:
+          - $ref: '#/components/schemas/SpecialPrice'
+          nullable: true
+        minimum_term_months:
+          type: integer
+          nullable: true
+        new_customers_only:
+          type: boolean
+        surcharge_price:
+          type: number
+          format: double
+        virtual_battery_percent:
+          type: number
+          format: double
+      required:
+      - intro_price
+      - minimum_term_months
+      - new_customers_only
+      - special_price
+      - surcharge_price
+      - virtual_battery_percent
     PatchedAccountUpdateRequest:
       type: object
       properties:
         locale:
           enum:
-            - es
-            - en
+          - es
+          - en
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
     PatchedSupplyUpdateRequest:
@@ -767,11 +1021,35 @@ components:
           format: double
           maximum: 15
           minimum: 0.1
+          nullable: true
         power_p2_kw:
           type: number
           format: double
           maximum: 15
           minimum: 0.1
+          nullable: true
+        annual_gas_kwh:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          nullable: true
+        social_discount:
+          enum:
+          - vulnerable
+          - severely_vulnerable
+          - ''
+          type: string
+          x-spec-enum-id: 00bfb94f4d1b9b1a
+        social_discount_limit_kwh:
+          enum:
+          - 1587
+          - 2222
+          - 2698
+          - 4761
+          type: integer
+          x-spec-enum-id: a5e940fd9f08df17
+          minimum: 0
+          maximum: 32767
         seasonal:
           type: boolean
         second_home:
@@ -786,8 +1064,35 @@ components:
           nullable: true
         current_prices:
           allOf:
-            - $ref: "#/components/schemas/TypedPricesRequest"
+          - $ref: '#/components/schemas/TypedPricesRequest'
           nullable: true
+    PriceDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        mean_price:
+          type: number
+          format: double
+        cheapest_start_hour:
+          type: integer
+        cheapest_end_hour:
+          type: integer
+        cheapest_mean_price:
+          type: number
+          format: double
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourPrice'
+      required:
+      - cheapest_end_hour
+      - cheapest_mean_price
+      - cheapest_start_hour
+      - date
+      - hours
+      - mean_price
     RankedOffer:
       type: object
       properties:
@@ -803,14 +1108,25 @@ components:
           nullable: true
         type:
           enum:
-            - fixed
-            - tou
+          - fixed
+          - tou
+          - advanced
+          - indexed
+          - regulated
           type: string
-          x-spec-enum-id: 7febbebe36fdcd5b
+          x-spec-enum-id: d9e859535f005bad
         annual_eur:
           type: number
           format: double
         saving_eur:
+          type: number
+          format: double
+          nullable: true
+        recent_annual_eur:
+          type: number
+          format: double
+          nullable: true
+        recent_saving_eur:
           type: number
           format: double
           nullable: true
@@ -827,42 +1143,53 @@ components:
           type: array
           items:
             enum:
-              - current
-              - second_home
-              - seasonal
-              - solar
-              - electric_vehicle
-              - surplus_price_unknown
+            - current
+            - second_home
+            - seasonal
+            - solar
+            - electric_vehicle
+            - surplus_price_unknown
+            - virtual_battery
+            - loses_social_discount
+            - intro_price
+            - minimum_term
+            - new_customers_only
+            - promotion
             type: string
-            x-spec-enum-id: 4d59e86e529b7b78
+            x-spec-enum-id: f62289ea64816bf7
       required:
-        - annual_eur
-        - badges
-        - energy_eur
-        - fixed_eur
-        - logo_url
-        - name
-        - saving_eur
-        - supplier
-        - surplus_eur
-        - tariff_id
-        - type
+      - annual_eur
+      - badges
+      - energy_eur
+      - fixed_eur
+      - logo_url
+      - name
+      - recent_annual_eur
+      - recent_saving_eur
+      - saving_eur
+      - supplier
+      - surplus_eur
+      - tariff_id
+      - type
     Reason:
       type: object
       properties:
         code:
           enum:
-            - low_fixed_cost
-            - off_peak_use
-            - daytime_use
-            - surplus
+          - low_fixed_cost
+          - off_peak_use
+          - daytime_use
+          - surplus
+          - market_price
+          - special_hours
+          - low_gas_price
           type: string
-          x-spec-enum-id: bca4d14a13ed8896
+          x-spec-enum-id: 0011f19bdd9c5a42
         percent:
           type: integer
       required:
-        - code
-        - percent
+      - code
+      - percent
     RefreshTokenRequest:
       type: object
       properties:
@@ -871,7 +1198,50 @@ components:
           minLength: 1
           maxLength: 1000
       required:
-        - refresh_token
+      - refresh_token
+    Schedule:
+      type: object
+      properties:
+        hours:
+          type: array
+          items:
+            type: integer
+        weekdays:
+          type: array
+          items:
+            type: integer
+        months:
+          type: array
+          items:
+            type: integer
+      required:
+      - hours
+      - months
+      - weekdays
+    SpecialPrice:
+      type: object
+      properties:
+        rule:
+          enum:
+          - schedule
+          - chosen_hours
+          - chosen_consecutive_hours
+          - chosen_weekday
+          - top_hours
+          type: string
+          x-spec-enum-id: e7353531e16166c6
+        energy_price:
+          type: number
+          format: double
+        hour_count:
+          type: integer
+        schedule:
+          $ref: '#/components/schemas/Schedule'
+      required:
+      - energy_price
+      - hour_count
+      - rule
+      - schedule
     Supply:
       type: object
       properties:
@@ -881,9 +1251,10 @@ components:
           readOnly: true
         kind:
           enum:
-            - electricity
+          - electricity
+          - gas
           type: string
-          x-spec-enum-id: 7867f8a7bb1f2a37
+          x-spec-enum-id: 51e325f9a2950aa8
           readOnly: true
         cups:
           type: string
@@ -902,6 +1273,7 @@ components:
           exclusiveMaximum: true
           exclusiveMinimum: true
           readOnly: true
+          nullable: true
         power_p2_kw:
           type: number
           format: double
@@ -909,6 +1281,27 @@ components:
           minimum: -100
           exclusiveMaximum: true
           exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        annual_gas_kwh:
+          type: integer
+          readOnly: true
+          nullable: true
+        social_discount:
+          enum:
+          - vulnerable
+          - severely_vulnerable
+          - ''
+          type: string
+          x-spec-enum-id: 00bfb94f4d1b9b1a
+        social_discount_limit_kwh:
+          enum:
+          - 1587
+          - 2222
+          - 2698
+          - 4761
+          type: integer
+          x-spec-enum-id: a5e940fd9f08df17
           readOnly: true
         seasonal:
           type: boolean
@@ -929,37 +1322,41 @@ components:
           nullable: true
         current_prices:
           allOf:
-            - $ref: "#/components/schemas/TypedPrices"
+          - $ref: '#/components/schemas/TypedPrices'
           nullable: true
           readOnly: true
         current_tariff:
           allOf:
-            - $ref: "#/components/schemas/Tariff"
+          - $ref: '#/components/schemas/Tariff'
           readOnly: true
           nullable: true
       required:
-        - alias
-        - cups
-        - current_prices
-        - current_tariff
-        - current_tariff_id
-        - has_electric_vehicle
-        - has_solar
-        - id
-        - kind
-        - postcode
-        - power_p1_kw
-        - power_p2_kw
-        - seasonal
-        - second_home
+      - alias
+      - annual_gas_kwh
+      - cups
+      - current_prices
+      - current_tariff
+      - current_tariff_id
+      - has_electric_vehicle
+      - has_solar
+      - id
+      - kind
+      - postcode
+      - power_p1_kw
+      - power_p2_kw
+      - seasonal
+      - second_home
+      - social_discount
+      - social_discount_limit_kwh
     SupplyCreateRequest:
       type: object
       properties:
         kind:
           enum:
-            - electricity
+          - electricity
+          - gas
           type: string
-          x-spec-enum-id: 7867f8a7bb1f2a37
+          x-spec-enum-id: 51e325f9a2950aa8
         cups:
           type: string
           minLength: 1
@@ -978,11 +1375,35 @@ components:
           format: double
           maximum: 15
           minimum: 0.1
+          nullable: true
         power_p2_kw:
           type: number
           format: double
           maximum: 15
           minimum: 0.1
+          nullable: true
+        annual_gas_kwh:
+          type: integer
+          maximum: 50000
+          minimum: 0
+          nullable: true
+        social_discount:
+          enum:
+          - vulnerable
+          - severely_vulnerable
+          - ''
+          type: string
+          x-spec-enum-id: 00bfb94f4d1b9b1a
+        social_discount_limit_kwh:
+          enum:
+          - 1587
+          - 2222
+          - 2698
+          - 4761
+          type: integer
+          x-spec-enum-id: a5e940fd9f08df17
+          minimum: 0
+          maximum: 32767
         seasonal:
           type: boolean
         second_home:
@@ -997,14 +1418,12 @@ components:
           nullable: true
         current_prices:
           allOf:
-            - $ref: "#/components/schemas/TypedPricesRequest"
+          - $ref: '#/components/schemas/TypedPricesRequest'
           nullable: true
       required:
-        - alias
-        - cups
-        - postcode
-        - power_p1_kw
-        - power_p2_kw
+      - alias
+      - cups
+      - postcode
     SupplySummary:
       type: object
       properties:
@@ -1015,21 +1434,26 @@ components:
           type: string
         kind:
           enum:
-            - electricity
+          - electricity
+          - gas
           type: string
-          x-spec-enum-id: 33aa26e9b266f065
+          x-spec-enum-id: 03fe6ce6bf2855c4
+        postcode:
+          type: string
         tariff_name:
           type: string
           nullable: true
         missing_data:
           enum:
-            - consumption
-            - current_tariff
-            - current_surplus_price
-            - export_readings
-            - null
+          - consumption
+          - annual_gas_kwh
+          - market_prices
+          - current_tariff
+          - current_surplus_price
+          - export_readings
+          - null
           type: string
-          x-spec-enum-id: 143d9f58d202ec66
+          x-spec-enum-id: dc617a2323149eda
           nullable: true
         last_month:
           type: string
@@ -1039,19 +1463,25 @@ components:
           type: number
           format: double
           nullable: true
+        current_annual_eur:
+          type: number
+          format: double
+          nullable: true
         best_saving_eur:
           type: number
           format: double
           nullable: true
       required:
-        - alias
-        - best_saving_eur
-        - kind
-        - last_month
-        - last_month_eur
-        - missing_data
-        - supply_id
-        - tariff_name
+      - alias
+      - best_saving_eur
+      - current_annual_eur
+      - kind
+      - last_month
+      - last_month_eur
+      - missing_data
+      - postcode
+      - supply_id
+      - tariff_name
     Tariff:
       type: object
       properties:
@@ -1072,38 +1502,42 @@ components:
           readOnly: true
         kind:
           enum:
-            - electricity
+          - electricity
+          - gas
           type: string
-          x-spec-enum-id: 7867f8a7bb1f2a37
+          x-spec-enum-id: 51e325f9a2950aa8
           readOnly: true
         type:
           enum:
-            - fixed
-            - tou
+          - fixed
+          - tou
+          - advanced
+          - indexed
+          - regulated
           type: string
-          x-spec-enum-id: 0f7e1b0e5179c436
+          x-spec-enum-id: 7e87d0ffd3f097bf
           readOnly: true
         energy_price_p1:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
+          maximum: 1000
+          minimum: -1000
           exclusiveMaximum: true
           exclusiveMinimum: true
           readOnly: true
         energy_price_p2:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
+          maximum: 1000
+          minimum: -1000
           exclusiveMaximum: true
           exclusiveMinimum: true
           readOnly: true
         energy_price_p3:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
+          maximum: 1000
+          minimum: -1000
           exclusiveMaximum: true
           exclusiveMinimum: true
           readOnly: true
@@ -1123,6 +1557,14 @@ components:
           exclusiveMaximum: true
           exclusiveMinimum: true
           readOnly: true
+        index_margin_price:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
         energy_discount_percent:
           type: number
           format: double
@@ -1134,22 +1576,136 @@ components:
         surcharge_price:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
+          maximum: 1000
+          minimum: -1000
           exclusiveMaximum: true
           exclusiveMinimum: true
+          readOnly: true
+        fixed_monthly_eur:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        fixed_daily_eur:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        is_introductory:
+          type: boolean
+          readOnly: true
+        intro_month_count:
+          type: integer
+          readOnly: true
+          nullable: true
+        later_energy_price_p1:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        later_energy_price_p2:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        later_energy_price_p3:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        special_rule:
+          enum:
+          - schedule
+          - chosen_hours
+          - chosen_consecutive_hours
+          - chosen_weekday
+          - top_hours
+          type: string
+          x-spec-enum-id: 9cc2dc7148d1f8a6
+          readOnly: true
+        special_energy_price:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        special_hour_count:
+          type: integer
+          readOnly: true
+        special_hours:
+          type: array
+          items:
+            type: integer
+            maximum: 2147483647
+            minimum: -2147483648
+          readOnly: true
+        special_weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 2147483647
+            minimum: -2147483648
+          readOnly: true
+        special_months:
+          type: array
+          items:
+            type: integer
+            maximum: 2147483647
+            minimum: -2147483648
           readOnly: true
         surplus_price:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
+          maximum: 1000
+          minimum: -1000
           exclusiveMaximum: true
           exclusiveMinimum: true
           readOnly: true
           nullable: true
           description: Empty if unknown.
-        fixed_monthly_eur:
+        has_indexed_surplus:
+          type: boolean
+          readOnly: true
+        surplus_fee_price:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        surplus_cap_excludes_tolls:
+          type: boolean
+          readOnly: true
+        virtual_battery_percent:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: -1000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        virtual_battery_monthly_eur:
           type: number
           format: double
           maximum: 1000
@@ -1161,16 +1717,23 @@ components:
           type: array
           items:
             enum:
-              - second_home
-              - seasonal
-              - solar
-              - electric_vehicle
+            - second_home
+            - seasonal
+            - solar
+            - electric_vehicle
             type: string
             x-spec-enum-id: 1f9df1ca3bcf4e5a
           readOnly: true
-          description:
-            "A supply must meet all of them. Any of: second_home, seasonal,
-            solar, electric_vehicle."
+          description: 'A supply must meet all of them. Any of: second_home, seasonal,
+            solar, electric_vehicle.'
+        gas_toll_band:
+          enum:
+          - rl1
+          - rl2
+          - rl3
+          type: string
+          x-spec-enum-id: 4c0625cd61f29651
+          readOnly: true
         min_power_kw:
           type: number
           format: double
@@ -1189,6 +1752,14 @@ components:
           type: integer
           readOnly: true
           nullable: true
+        minimum_term_months:
+          type: integer
+          readOnly: true
+          nullable: true
+          description: 0 for none; empty if unknown.
+        new_customers_only:
+          type: boolean
+          readOnly: true
         valid_from:
           type: string
           format: date
@@ -1209,30 +1780,51 @@ components:
           format: uri
           readOnly: true
       required:
-        - checked_on
-        - discount_conditions
-        - energy_discount_percent
-        - energy_price_p1
-        - energy_price_p2
-        - energy_price_p3
-        - fixed_monthly_eur
-        - id
-        - kind
-        - logo_url
-        - max_annual_kwh
-        - max_power_kw
-        - min_annual_kwh
-        - min_power_kw
-        - name
-        - power_price_p1
-        - power_price_p2
-        - supplier
-        - surcharge_price
-        - surplus_price
-        - type
-        - url
-        - valid_from
-        - valid_to
+      - checked_on
+      - discount_conditions
+      - energy_discount_percent
+      - energy_price_p1
+      - energy_price_p2
+      - energy_price_p3
+      - fixed_daily_eur
+      - fixed_monthly_eur
+      - gas_toll_band
+      - has_indexed_surplus
+      - id
+      - index_margin_price
+      - intro_month_count
+      - is_introductory
+      - kind
+      - later_energy_price_p1
+      - later_energy_price_p2
+      - later_energy_price_p3
+      - logo_url
+      - max_annual_kwh
+      - max_power_kw
+      - min_annual_kwh
+      - min_power_kw
+      - minimum_term_months
+      - name
+      - new_customers_only
+      - power_price_p1
+      - power_price_p2
+      - special_energy_price
+      - special_hour_count
+      - special_hours
+      - special_months
+      - special_rule
+      - special_weekdays
+      - supplier
+      - surcharge_price
+      - surplus_cap_excludes_tolls
+      - surplus_fee_price
+      - surplus_price
+      - type
+      - url
+      - valid_from
+      - valid_to
+      - virtual_battery_monthly_eur
+      - virtual_battery_percent
     TokenPair:
       type: object
       properties:
@@ -1241,8 +1833,8 @@ components:
         refresh_token:
           type: string
       required:
-        - access_token
-        - refresh_token
+      - access_token
+      - refresh_token
     TypedPrices:
       type: object
       properties:
@@ -1275,9 +1867,9 @@ components:
           exclusiveMaximum: true
         power_price_unit:
           enum:
-            - day
-            - month
-            - year
+          - day
+          - month
+          - year
           type: string
           x-spec-enum-id: dac52fc4374ede55
         energy_discount_percent:
@@ -1296,12 +1888,20 @@ components:
           format: double
           maximum: 500
           minimum: 0
+        fixed_daily_eur:
+          type: number
+          format: double
+          maximum: 3
+          minimum: 0
+        virtual_battery_percent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
       required:
-        - energy_price_p1
-        - energy_price_p2
-        - energy_price_p3
-        - power_price_p1
-        - power_price_p2
+      - energy_price_p1
+      - energy_price_p2
+      - energy_price_p3
     TypedPricesRequest:
       type: object
       properties:
@@ -1334,9 +1934,9 @@ components:
           exclusiveMaximum: true
         power_price_unit:
           enum:
-            - day
-            - month
-            - year
+          - day
+          - month
+          - year
           type: string
           x-spec-enum-id: dac52fc4374ede55
         energy_discount_percent:
@@ -1355,12 +1955,40 @@ components:
           format: double
           maximum: 500
           minimum: 0
+        fixed_daily_eur:
+          type: number
+          format: double
+          maximum: 3
+          minimum: 0
+        virtual_battery_percent:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
       required:
-        - energy_price_p1
-        - energy_price_p2
-        - energy_price_p3
-        - power_price_p1
-        - power_price_p2
+      - energy_price_p1
+      - energy_price_p2
+      - energy_price_p3
+    UnpricedOffer:
+      type: object
+      properties:
+        tariff_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        supplier:
+          type: string
+        reason:
+          enum:
+          - market_prices_missing
+          type: string
+          x-spec-enum-id: 81ad0f9ae9953e91
+      required:
+      - name
+      - reason
+      - supplier
+      - tariff_id
     Window:
       type: object
       properties:
@@ -1381,32 +2009,32 @@ components:
         is_partial:
           type: boolean
       required:
-        - annual_kwh
-        - covered_days
-        - end
-        - hour_count
-        - is_partial
-        - start
+      - annual_kwh
+      - covered_days
+      - end
+      - hour_count
+      - is_partial
+      - start
     ErrorResponse:
       type: object
       required:
-        - type
-        - errors
+      - type
+      - errors
       properties:
         type:
           type: string
           enum:
-            - validation_error
-            - client_error
-            - server_error
+          - validation_error
+          - client_error
+          - server_error
         errors:
           type: array
           items:
             type: object
             required:
-              - code
-              - detail
-              - attr
+            - code
+            - detail
+            - attr
             properties:
               code:
                 type: string
@@ -1419,8 +2047,8 @@ components:
                 type: object
                 additionalProperties:
                   oneOf:
-                    - type: string
-                    - type: number
+                  - type: string
+                  - type: number
   securitySchemes:
     jwtAuth:
       type: http

@@ -97,6 +97,11 @@ vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
 
+# Outside data is downloaded only from the publishers whose URL is set.
+ESIOS_URL = env.str("ESIOS_URL", default="")
+ESIOS_TOKEN = env.str("ESIOS_TOKEN", default="")
+OMIE_URL = env.str("OMIE_URL", default="")
+
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tarifaro.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -135,6 +140,11 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    # OMIE publishes at about 13:30, and REE at about 20:15.
+    "download-recent-prices": {
+        "task": "tarifaro.tariffs.tasks.download_recent_prices",
+        "schedule": crontab(hour="6,14,20,22", minute=40),
+    },
     "delete-expired-responses": {
         "task": "tarifaro.core.tasks.delete_expired_responses",
         "schedule": crontab(minute=10),

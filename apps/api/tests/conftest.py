@@ -3,6 +3,7 @@ import pytest
 from django.core.cache import cache
 from django.core.management import call_command
 
+from tarifaro.tariffs.market.history import read_market_history
 from tests.factories import NOW, UserFactory, create_client
 
 hypothesis.settings.register_profile(
@@ -13,10 +14,11 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(autouse=True)
 def isolate_test(settings, tmp_path, time_machine):
-    """Freeze the clock at NOW, and start with no rate-limit counts and no stored files."""
+    """Freeze the clock at NOW, and start with empty caches and no stored files."""
     time_machine.move_to(NOW, tick=False)
     settings.MEDIA_ROOT = tmp_path / "media"
     cache.clear()
+    read_market_history.cache_clear()
 
 
 @pytest.fixture

@@ -7,12 +7,12 @@ from stdnum.es.cups import calc_check_digits
 
 from tarifaro.accounts.models import User
 from tarifaro.accounts.sessions import create_session
-from tarifaro.consumption.labels import get_day_start
 from tarifaro.consumption.models import Source
 from tarifaro.consumption.readings import HourReading
 from tarifaro.consumption.services import store_hours
+from tarifaro.pricing.calendar import get_day_start
 from tarifaro.supplies.models import Supply
-from tarifaro.tariffs.models import Supplier, Tariff
+from tarifaro.tariffs.models import MarketPrice, Supplier, Tariff
 
 NOW = datetime(2027, 1, 8, 10, tzinfo=UTC)
 
@@ -81,6 +81,13 @@ def create_hours(
         for index in range(day_count * 24)
     ]
     store_hours(supply, hours, source, datetime.now(UTC))
+
+
+def create_market_prices(**prices):
+    """Store equal prices for each hour of the year that ends at NOW."""
+    MarketPrice.objects.bulk_create(
+        MarketPrice(hour_start=NOW - timedelta(hours=index), **prices) for index in range(8760)
+    )
 
 
 def create_client(user):

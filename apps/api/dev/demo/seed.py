@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from pathlib import Path
 
 from django.core.management import call_command
@@ -7,6 +7,7 @@ from django.db import transaction
 from dev.demo.supplies import seed_supplies
 from dev.logins import DEMO_EMAIL
 from tarifaro.accounts.models import User
+from tarifaro.tariffs.models import Promotion, Supplier
 
 FICTIONAL_TARIFFS_PATH = Path(__file__).parent / "data" / "tariffs.csv"
 
@@ -16,5 +17,12 @@ def seed_database(now: datetime) -> None:
     call_command("import_rates")
     call_command("import_tariffs")
     call_command("import_tariffs", FICTIONAL_TARIFFS_PATH)
+    Promotion.objects.create(
+        supplier=Supplier.objects.get(name="Ficticia Luz"),
+        text="20 € de descuento en tu primera factura.",
+        text_en="€20 off your first bill.",
+        referral_code="FARO20",
+        valid_to=now.date() + timedelta(days=180),
+    )
     user = User.objects.create(email=DEMO_EMAIL)
     seed_supplies(user, now)

@@ -6,9 +6,9 @@ from django.utils import timezone
 
 from dev.demo.consumption import HomeProfile, generate_hours
 from tarifaro.accounts.models import User
-from tarifaro.consumption.labels import get_day_start
 from tarifaro.consumption.models import Source
 from tarifaro.consumption.services import store_hours
+from tarifaro.pricing.calendar import get_day_start
 from tarifaro.pricing.zones import MADRID
 from tarifaro.supplies.services import create_supply
 from tarifaro.tariffs.models import Tariff
@@ -52,3 +52,12 @@ def seed_supplies(user: User, now: datetime) -> None:
         second_home=True,
         seasonal=True,
     )
+    gas_values = {
+        "kind": "gas",
+        "alias": "Gas del piso",
+        "cups": "ES0230901000012345JM",
+        "postcode": "28012",
+        "annual_gas_kwh": 7400,
+        "current_tariff_id": Tariff.objects.get(name="Gas Hogar", gas_toll_band="rl2").id,
+    }
+    create_supply(user, gas_values, now)

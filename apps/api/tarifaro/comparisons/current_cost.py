@@ -4,48 +4,65 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from tarifaro.comparisons.household import Household
+from tarifaro.comparisons.household import Household, Scenario
 from tarifaro.comparisons.models import MissingData
 from tarifaro.comparisons.results import MonthCost
 from tarifaro.pricing.arrays import FloatArray
-from tarifaro.pricing.usage import Usage
+from tarifaro.pricing.gas import GasScenario
+from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.models import Tariff
-from tarifaro.tariffs.selectors import load_offers
+from tarifaro.tariffs.selectors import TariffOffer, load_offers
 
 
 @dataclass(frozen=True)
 class CurrentCost:
     """Either `missing_data`, or the amounts."""
 
+    offer: TariffOffer | None
     missing_data: MissingData | None = None
     annual_eur: float | None = None
+    # At the mean market level of the last 90 days.
+    recent_annual_eur: float | None = None
     monthly_eur: FloatArray | None = None
     last_month: MonthCost | None = None
 
 
-def calculate_current_cost(household: Household) -> CurrentCost:
-    supply, scenario = household.supply, household.scenario
-    has_export = scenario.usage.annual_export_kwh > 0
-    if supply.has_solar and not has_export:
-        return CurrentCost(MissingData.EXPORT_READINGS)
-    if supply.current_tariff_id is None:
-        return CurrentCost(MissingData.CURRENT_TARIFF)
-    [offer] = load_offers(Tariff.objects.filter(id=supply.current_tariff_id))
-    if has_export and offer.surplus_price is None:
-        return CurrentCost(MissingData.CURRENT_SURPLUS_PRICE)
+def calculate_current_cost(household: Household[Scenario]) -> CurrentCost:
+    scenario = household.scenario
+    offer = load_current_offer(household.supply)
+    if household.supply.has_solar and household.window and not scenario.has_export:
+        return CurrentCost(offer, MissingData.EXPORT_READINGS)
+    if offer is None:
+        return CurrentCost(offer, MissingData.CURRENT_TARIFF)
+    if scenario.has_export and not offer.has_surplus_price:
+        return CurrentCost(offer, MissingData.CURRENT_SURPLUS_PRICE)
+    if not scenario.can_price(offer):
+        return CurrentCost(offer, MissingData.MARKET_PRICES)
 
-    forecast = scenario.price_offers([offer])
+    forecast = recent_forecast = scenario.price_offers([offer])
+    if scenario.follows_market(offer):
+        recent_forecast = scenario.shift_to_recent_level().price_offers([offer])
     monthly_eur = forecast.bill.total_eur[0]
     return CurrentCost(
-        annual_eur=float(forecast.annual_eur[0]),
+        offer=offer,
+        annual_eur=forecast.annual_eur.item(),
+        recent_annual_eur=recent_forecast.annual_eur.item(),
         monthly_eur=monthly_eur,
-        last_month=find_last_complete_month(scenario.usage, monthly_eur),
+        last_month=find_last_complete_month(scenario, monthly_eur),
     )
 
 
-def find_last_complete_month(usage: Usage, monthly_eur: FloatArray) -> MonthCost | None:
-    calendar_days = ((usage.months + 1).astype("datetime64[D]") - usage.months).astype(int)
-    complete_indexes = np.flatnonzero(usage.billed_days > calendar_days - 1)
+def load_current_offer(supply: Supply) -> TariffOffer | None:
+    if supply.current_tariff_id is None:
+        return None
+    return next(iter(load_offers(Tariff.objects.filter(id=supply.current_tariff_id))), None)
+
+
+def find_last_complete_month(scenario: Scenario, monthly_eur: FloatArray) -> MonthCost | None:
+    if isinstance(scenario, GasScenario):
+        return None
+    usage = scenario.usage
+    complete_indexes = np.flatnonzero(usage.billed_days > usage.calendar_days - 1)
     if len(complete_indexes) == 0:
         return None
     index = complete_indexes[-1]

@@ -2,38 +2,70 @@
 
 from dataclasses import dataclass
 from datetime import date, timedelta
+from typing import Generic, TypeVar
 
-from tarifaro.comparisons.results import Window
+from tarifaro.comparisons.results import GasYear, Window
 from tarifaro.consumption.models import Source
 from tarifaro.consumption.selectors import HourlySeries, get_newest_hour_start, load_hourly_series
 from tarifaro.pricing.calendar import HOURS_PER_DAY
-from tarifaro.pricing.electricity import ElectricityScenario
+from tarifaro.pricing.electricity import ElectricityScenario, SocialDiscount
+from tarifaro.pricing.gas import GasScenario, get_gas_band
 from tarifaro.pricing.money import DAYS_PER_YEAR
 from tarifaro.pricing.usage import build_usage
 from tarifaro.supplies.models import Supply
-from tarifaro.tariffs.rates import RateTable, get_electricity_rates
+from tarifaro.tariffs.models import EnergyKind
+from tarifaro.tariffs.price_snapshot import PriceSnapshot
+from tarifaro.tariffs.rates import (
+    SOCIAL_DISCOUNT_CODES,
+    RateTable,
+    get_electricity_rates,
+    get_gas_rates,
+)
 
 # In order of precedence. Inverter hours are mostly daylight hours, which would bias a comparison.
 COMPARISON_SOURCES = (Source.METER, Source.BILL)
 # 30 days, less the hour that the March clock change removes.
 MIN_HOUR_COUNT = 30 * HOURS_PER_DAY - 1
-MAX_MISSING_DAYS_IN_FULL_YEAR = 7
+
+Scenario = ElectricityScenario | GasScenario
+ScenarioT_co = TypeVar("ScenarioT_co", bound=Scenario, covariant=True)
 
 
 @dataclass(frozen=True)
-class Household:
+class Household(Generic[ScenarioT_co]):
+    """Electricity has a `window`, and gas a `gas_year`."""
+
     supply: Supply
-    scenario: ElectricityScenario
-    window: Window
+    scenario: ScenarioT_co
+    prices: PriceSnapshot
     rates_expired_on: date | None
+    window: Window | None = None
+    gas_year: GasYear | None = None
 
 
-def load_household(supply: Supply, today: date) -> Household | None:
+def load_household(supply: Supply, prices: PriceSnapshot) -> Household[Scenario] | None:
     """Return None if the supply has too little data for a comparison."""
+    if supply.kind == EnergyKind.GAS:
+        return load_gas_household(supply, prices)
+    return load_electricity_household(supply, prices)
+
+
+def load_gas_household(supply: Supply, prices: PriceSnapshot) -> Household[GasScenario] | None:
+    if supply.annual_gas_kwh is None:
+        return None
+    gas_year = GasYear(supply.annual_gas_kwh, get_gas_band(supply.annual_gas_kwh))
+    rate_table = prices.create_rate_table()
+    scenario = GasScenario(gas_year.annual_kwh, get_gas_rates(rate_table, gas_year.gas_toll_band))
+    return Household(supply, scenario, prices, rate_table.expired_on, gas_year=gas_year)
+
+
+def load_electricity_household(
+    supply: Supply, prices: PriceSnapshot
+) -> Household[ElectricityScenario] | None:
     series = load_window_series(supply)
     if series is None or len(series.hour_starts) < MIN_HOUR_COUNT:
         return None
-    return build_household(supply, series, today)
+    return build_household(supply, series, prices)
 
 
 def load_window_series(supply: Supply) -> HourlySeries | None:
@@ -45,19 +77,38 @@ def load_window_series(supply: Supply) -> HourlySeries | None:
     return load_hourly_series(supply, end - timedelta(days=DAYS_PER_YEAR), end, COMPARISON_SOURCES)
 
 
-def build_household(supply: Supply, series: HourlySeries, today: date) -> Household:
-    """Prepare a non-empty `series` for pricing at today's rates."""
-    usage = build_usage(series.hour_starts, series.import_kwh, series.export_kwh, supply.zone)
+def build_household(
+    supply: Supply, series: HourlySeries, prices: PriceSnapshot
+) -> Household[ElectricityScenario]:
+    """Prepare a non-empty `series` of an electricity supply for pricing at today's rates."""
+    assert supply.power_p1_kw is not None
+    assert supply.power_p2_kw is not None
     power_p1_kw, power_p2_kw = float(supply.power_p1_kw), float(supply.power_p2_kw)
-    rate_table = RateTable(today)
-    rates = get_electricity_rates(rate_table, supply.zone, max(power_p1_kw, power_p2_kw))
+    zone = supply.zone
+    usage = build_usage(series.hour_starts, series.import_kwh, series.export_kwh, zone)
+    rate_table = prices.create_rate_table()
+    scenario = ElectricityScenario(
+        usage=usage,
+        power_p1_kw=power_p1_kw,
+        power_p2_kw=power_p2_kw,
+        rates=get_electricity_rates(rate_table, zone, max(power_p1_kw, power_p2_kw)),
+        market=prices.get_market_history(zone).select_hours(usage.hour_starts, zone),
+        start_month=prices.today.month,
+        social_discount=get_social_discount(supply, rate_table),
+    )
     window = Window(
         start=usage.calendar.date[0].item(),
         end=usage.calendar.date[-1].item(),
         hour_count=len(usage.hour_starts),
         covered_days=usage.covered_days,
         annual_kwh=round(usage.annual_import_kwh, 1),
-        is_partial=usage.covered_days < DAYS_PER_YEAR - MAX_MISSING_DAYS_IN_FULL_YEAR,
+        is_partial=usage.is_partial,
     )
-    scenario = ElectricityScenario(usage, power_p1_kw, power_p2_kw, rates)
-    return Household(supply, scenario, window, rate_table.expired_on)
+    return Household(supply, scenario, prices, rate_table.expired_on, window=window)
+
+
+def get_social_discount(supply: Supply, rate_table: RateTable) -> SocialDiscount | None:
+    if not supply.social_discount:
+        return None
+    rate = rate_table.get_value(SOCIAL_DISCOUNT_CODES[supply.social_discount])
+    return SocialDiscount(rate, supply.social_discount_limit_kwh)

@@ -5,9 +5,11 @@ from tarifaro.supplies.models import Supply
 
 
 class MissingData(models.TextChoices):
-    """What the user must provide before a saving can be claimed."""
+    """What is needed before a saving can be claimed."""
 
     CONSUMPTION = "consumption"
+    ANNUAL_GAS_KWH = "annual_gas_kwh"
+    MARKET_PRICES = "market_prices"
     CURRENT_TARIFF = "current_tariff"
     CURRENT_SURPLUS_PRICE = "current_surplus_price"
     EXPORT_READINGS = "export_readings"
@@ -23,6 +25,7 @@ class Comparison(UuidModel):
     missing_data = models.CharField(max_length=30, choices=MissingData, blank=True)
     window_start = models.DateField(null=True)
     window_end = models.DateField(null=True)
+    current_annual_eur = models.FloatField(null=True)
     best_saving_eur = models.FloatField(null=True)
     last_month = models.DateField(null=True)
     last_month_eur = models.FloatField(null=True)

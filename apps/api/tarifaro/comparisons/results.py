@@ -3,10 +3,12 @@
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Literal
 from uuid import UUID
 
 from tarifaro.comparisons.models import MissingData
-from tarifaro.tariffs.models import TariffType
+from tarifaro.pricing.gas import GasBand
+from tarifaro.pricing.offers import TariffType
 
 
 class Badge(StrEnum):
@@ -16,6 +18,12 @@ class Badge(StrEnum):
     SOLAR = "solar"
     ELECTRIC_VEHICLE = "electric_vehicle"
     SURPLUS_PRICE_UNKNOWN = "surplus_price_unknown"
+    VIRTUAL_BATTERY = "virtual_battery"
+    LOSES_SOCIAL_DISCOUNT = "loses_social_discount"
+    INTRO_PRICE = "intro_price"
+    MINIMUM_TERM = "minimum_term"
+    NEW_CUSTOMERS_ONLY = "new_customers_only"
+    PROMOTION = "promotion"
 
 
 class ReasonCode(StrEnum):
@@ -23,6 +31,9 @@ class ReasonCode(StrEnum):
     OFF_PEAK_USE = "off_peak_use"
     DAYTIME_USE = "daytime_use"
     SURPLUS = "surplus"
+    MARKET_PRICE = "market_price"
+    SPECIAL_HOURS = "special_hours"
+    LOW_GAS_PRICE = "low_gas_price"
 
 
 @dataclass(frozen=True)
@@ -46,7 +57,23 @@ class Window:
 
 
 @dataclass(frozen=True)
+class GasYear:
+    annual_kwh: float
+    gas_toll_band: GasBand
+
+
+@dataclass(frozen=True)
+class UnpricedOffer:
+    tariff_id: UUID
+    name: str
+    supplier: str
+    reason: Literal["market_prices_missing"]
+
+
+@dataclass(frozen=True)
 class RankedOffer:
+    """Only an hourly-priced offer has `recent_*`: the market level of the last 90 days."""
+
     tariff_id: UUID
     name: str
     supplier: str
@@ -54,6 +81,8 @@ class RankedOffer:
     type: TariffType
     annual_eur: float
     saving_eur: float | None
+    recent_annual_eur: float | None
+    recent_saving_eur: float | None
     fixed_eur: float
     energy_eur: float
     surplus_eur: float
@@ -72,9 +101,11 @@ class ComparisonResult:
     run_at: datetime
     missing_data: MissingData | None
     window: Window | None = None
+    gas_year: GasYear | None = None
     current_annual_eur: float | None = None
     best_saving_eur: float | None = None
     last_month: MonthCost | None = None
     reason: Reason | None = None
     rates_expired_on: date | None = None
     results: list[RankedOffer] = field(default_factory=list)
+    unpriced_offers: list[UnpricedOffer] = field(default_factory=list)

@@ -1,20 +1,20 @@
-from datetime import datetime
-
 from tarifaro.comparisons.models import Comparison
 from tarifaro.comparisons.ranking import compare_offers
 from tarifaro.comparisons.results import ComparisonResult
 from tarifaro.supplies.models import Supply
+from tarifaro.tariffs.price_snapshot import PriceSnapshot
 
 
-def run_comparison(supply: Supply, now: datetime) -> ComparisonResult:
+def run_comparison(supply: Supply, prices: PriceSnapshot) -> ComparisonResult:
     """Compare the catalogue for `supply` and store the result as its latest."""
-    result = compare_offers(supply, now)
+    result = compare_offers(supply, prices)
     values = {
-        "run_at": now,
+        "run_at": result.run_at,
         "data_changed_at": supply.data_changed_at,
         "missing_data": result.missing_data or "",
         "window_start": result.window and result.window.start,
         "window_end": result.window and result.window.end,
+        "current_annual_eur": result.current_annual_eur,
         "best_saving_eur": result.best_saving_eur,
         "last_month": result.last_month and result.last_month.month,
         "last_month_eur": result.last_month and result.last_month.total_eur,

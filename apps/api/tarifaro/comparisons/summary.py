@@ -11,6 +11,7 @@ from tarifaro.accounts.models import User
 from tarifaro.comparisons.models import Comparison, MissingData
 from tarifaro.comparisons.services import run_comparison
 from tarifaro.tariffs.models import EnergyKind
+from tarifaro.tariffs.price_snapshot import PriceSnapshot
 from tarifaro.tariffs.selectors import get_prices_changed_at
 
 
@@ -21,16 +22,17 @@ class SupplySummary:
     supply_id: UUID
     alias: str
     kind: EnergyKind
+    postcode: str
     tariff_name: str | None
     missing_data: MissingData | None
     last_month: date | None
     last_month_eur: float | None
+    current_annual_eur: float | None
     best_saving_eur: float | None
 
 
 @dataclass(frozen=True)
 class HomeSummary:
-    total_saving_eur: float
     supplies: list[SupplySummary]
 
 
@@ -42,9 +44,7 @@ def build_home_summary(user: User, now: datetime) -> HomeSummary:
         .defer("results")
         .order_by("supply__created_at")
     )
-    summaries = [summarize_comparison(comparison) for comparison in comparisons]
-    total_saving_eur = sum(max(summary.best_saving_eur or 0.0, 0.0) for summary in summaries)
-    return HomeSummary(round(total_saving_eur, 2), summaries)
+    return HomeSummary([summarize_comparison(comparison) for comparison in comparisons])
 
 
 def refresh_stale_comparisons(user: User, now: datetime) -> None:
@@ -55,8 +55,9 @@ def refresh_stale_comparisons(user: User, now: datetime) -> None:
         run_at__date=timezone.localdate(now),
         run_at__gte=get_prices_changed_at() or now,
     )
+    prices = PriceSnapshot(now)
     for supply in user.supplies.exclude(id__in=fresh_comparisons.values("supply_id")):
-        run_comparison(supply, now)
+        run_comparison(supply, prices)
 
 
 def summarize_comparison(comparison: Comparison) -> SupplySummary:
@@ -65,9 +66,11 @@ def summarize_comparison(comparison: Comparison) -> SupplySummary:
         supply_id=supply.id,
         alias=supply.alias,
         kind=EnergyKind(supply.kind),
+        postcode=supply.postcode,
         tariff_name=supply.current_tariff.name if supply.current_tariff else None,
         missing_data=MissingData(comparison.missing_data) if comparison.missing_data else None,
         last_month=comparison.last_month,
         last_month_eur=comparison.last_month_eur,
+        current_annual_eur=comparison.current_annual_eur,
         best_saving_eur=comparison.best_saving_eur,
     )

@@ -14,6 +14,7 @@ from tarifaro.comparisons.services import run_comparison
 from tarifaro.comparisons.summary import build_home_summary
 from tarifaro.core.validation import validate_input
 from tarifaro.supplies.selectors import get_supply
+from tarifaro.tariffs.price_snapshot import PriceSnapshot
 from tarifaro.tariffs.selectors import list_visible_tariffs
 
 
@@ -27,7 +28,7 @@ class ComparisonView(APIView):
         """Rank the eligible offers by what the supply's consumption would have cost."""
         data = validate_input(serializers.ComparisonSerializer, request.data)
         supply = get_supply(get_user(request), data["supply_id"])
-        return Response(run_comparison(supply, timezone.now()))
+        return Response(run_comparison(supply, PriceSnapshot(timezone.now())))
 
 
 class OfferBreakdownView(APIView):
@@ -39,7 +40,7 @@ class OfferBreakdownView(APIView):
         supply = get_supply(get_user(request), supply_id)
         tariffs = list_visible_tariffs(supply.user_id)
         tariff = get_object_or_404(tariffs, id=tariff_id, kind=supply.kind)
-        return Response(get_offer_breakdown(supply, tariff, timezone.localdate()))
+        return Response(get_offer_breakdown(supply, tariff, PriceSnapshot(timezone.now())))
 
 
 class HomeSummaryView(APIView):

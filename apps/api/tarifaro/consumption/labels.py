@@ -2,11 +2,12 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Iterator, Sequence
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from tarifaro.consumption.readings import HourReading, LabelledReading
 from tarifaro.core.errors import ApplicationError
+from tarifaro.pricing.calendar import get_day_start
 
 MINUTE = timedelta(minutes=1)
 MINUTES_PER_DAY = 1440
@@ -54,10 +55,6 @@ def convert_day(
     for hour_index, intervals in sorted(readings_by_hour.items()):
         if len(intervals) * interval_minutes == 60:
             yield net_hour(day_start + timedelta(hours=hour_index), list(intervals.values()))
-
-
-def get_day_start(day: date, time_zone: ZoneInfo) -> datetime:
-    return datetime.combine(day, time(), time_zone).astimezone(UTC)
 
 
 def drop_repeated_copies(readings: list[LabelledReading]) -> list[LabelledReading]:

@@ -10,7 +10,7 @@ from tarifaro.consumption.serializers import ConsumptionImportSerializer, Import
 from tarifaro.consumption.services import import_consumption_file
 from tarifaro.core.tables.limits import check_size
 from tarifaro.core.validation import validate_input
-from tarifaro.supplies.selectors import get_supply
+from tarifaro.supplies.selectors import get_electricity_supply
 
 
 class ConsumptionImportView(APIView):
@@ -22,6 +22,6 @@ class ConsumptionImportView(APIView):
         """Merge the hours of a CSV, Excel or ZIP file into a supply. A failure stores nothing."""
         data = validate_input(ConsumptionImportSerializer, request.data)
         check_size(data["file"].size)
-        supply = get_supply(get_user(request), data["supply_id"])
+        supply = get_electricity_supply(get_user(request), data["supply_id"])
         summary = import_consumption_file(supply, data["file"].read(), timezone.now())
         return Response(summary, status=201)

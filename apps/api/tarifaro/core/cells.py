@@ -19,6 +19,8 @@ DAY_FIRST_DATE = re.compile(
     rf"(?P<day>\d\d?){DATE_SEPARATOR}(?P<month>\d\d?|[a-z]{{3,10}})"
     rf"{DATE_SEPARATOR}(?P<year>(?:19|20)?\d\d)"
 )
+TRUE_VALUES = {"true", "verdadero", "yes", "sí", "si", "1"}
+FALSE_VALUES = {"false", "falso", "no", "0"}
 TIME_SUFFIX = re.compile(r"[ t]\d\d?:\d\d.*")
 DECIMAL = re.compile(r"[-+]?(\d+([.,]\d*)?|[.,]\d+)(e[-+]?\d\d?)?", re.IGNORECASE | re.ASCII)
 
@@ -33,6 +35,19 @@ def normalize_decimal(text: str) -> str:
     if not DECIMAL.fullmatch(text):
         raise ValueError(f"{text!r} is not a decimal number")
     return text.replace(",", ".")
+
+
+def parse_integer(text: str) -> int:
+    """Refuse `4.000`, which is 4 or 4000 depending on the locale."""
+    if not (match := re.fullmatch(r"(\d+)(?:[.,]00?)?", text)):
+        raise ValueError(f"{text!r} is not an integer without separators")
+    return int(match[1])
+
+
+def parse_boolean(text: str) -> bool:
+    if text.lower() not in TRUE_VALUES | FALSE_VALUES:
+        raise ValueError(f"{text!r} is neither true nor false")
+    return text.lower() in TRUE_VALUES
 
 
 def parse_date(text: str) -> date:

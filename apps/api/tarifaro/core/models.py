@@ -1,4 +1,5 @@
 import uuid
+from enum import StrEnum
 
 from django.db import models
 
@@ -22,3 +23,8 @@ class StoredResponse(models.Model):
 
     def __str__(self) -> str:
         return self.key_hash
+
+
+def list_choices(enum: type[StrEnum]) -> list[tuple[str, str]]:
+    """Adapt an enum of the Django-free pricing package to a field's `choices`."""
+    return [(member.value, member.value) for member in enum]

@@ -9,7 +9,13 @@ from django.contrib.postgres.fields import ArrayField
 from django.core.exceptions import NON_FIELD_ERRORS, ValidationError
 from django.db import models
 
-from tarifaro.core.cells import normalize_decimal, normalize_header, parse_date
+from tarifaro.core.cells import (
+    normalize_decimal,
+    normalize_header,
+    parse_boolean,
+    parse_date,
+    parse_integer,
+)
 from tarifaro.core.errors import ApplicationError
 from tarifaro.core.tables.reader import read_tables
 
@@ -60,7 +66,11 @@ def read_records(content: bytes, model: type[models.Model]) -> list[Record]:
 def build_record(line_number: int, names: list[str | None], row: list[str]) -> Record:
     if any(row[len(names) :]):
         raise ApplicationError("invalid_row", f"Line {line_number}: more cells than columns.")
-    cells = {name: cell for name, cell in zip(names, row, strict=False) if name and cell}
+    cells = {
+        name: " ".join(cell.replace("\0", "").split())
+        for name, cell in zip(names, row, strict=False)
+        if name and cell
+    }
     return Record(line_number, cells)
 
 
@@ -84,7 +94,9 @@ def parse_cell(field: models.Field, text: str) -> Any:
         case models.DecimalField() | models.FloatField():
             return Decimal(normalize_decimal(text)).normalize()
         case models.IntegerField():
-            return int(text)
+            return parse_integer(text)
+        case models.BooleanField():
+            return parse_boolean(text)
         case models.DateField():
             return parse_date(text)
         case _:

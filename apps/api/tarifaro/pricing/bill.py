@@ -5,18 +5,25 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from tarifaro.pricing.arrays import FloatArray, Values
+from tarifaro.pricing.arrays import FloatArray, IntArray, Values
 from tarifaro.pricing.lines import Line, LineCode, Unit, sum_lines
-from tarifaro.pricing.zones import IndirectTax
+from tarifaro.pricing.money import round_to_cents
+from tarifaro.pricing.rates import HydrocarbonTax, Taxes
 
 
 @dataclass(frozen=True)
-class Taxes:
-    indirect_tax: IndirectTax
-    supply_rate: float
-    services_rate: float
-    electricity_tax_rate: float
-    electricity_tax_minimum_eur_per_kwh: float
+class SocialDiscountTerms:
+    rate: Values
+    # The share of the bill's energy that is within the kWh limit.
+    energy_share: Values
+
+
+@dataclass(frozen=True)
+class VirtualBattery:
+    # The share of the credit above the cap that is stored.
+    share: FloatArray
+    # Billing month indexes in the order in which the contract would bill them.
+    month_order: IntArray
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -29,8 +36,11 @@ class BillInput:
     surcharges: Sequence[Line] = ()
     energy_discount_rates: Sequence[Values] = ()
     surplus: Sequence[Line] = ()
+    surplus_cap_reduction_eur: Values = 0.0
     social_financing: Sequence[Line] = ()
+    social_discount: SocialDiscountTerms | None = None
     services: Sequence[Line] = ()
+    virtual_battery: VirtualBattery | None = None
 
 
 @dataclass(frozen=True)
@@ -45,20 +55,29 @@ class Bill:
 def calculate_bill(bill_input: BillInput) -> Bill:
     taxes = bill_input.taxes
     energy = [*bill_input.energy, *bill_input.surcharges, *calculate_discounts(bill_input)]
-    surplus = [*bill_input.surplus, calculate_surplus_above_cap(bill_input, sum_lines(energy))]
-    taxable = [*energy, *bill_input.fixed_term, *surplus, *bill_input.social_financing]
-    supply = [*taxable, calculate_electricity_tax(bill_input, sum_lines(taxable))]
-    indirect_taxes = calculate_indirect_taxes(
-        taxes, sum_lines(supply), sum_lines(bill_input.services)
-    )
-    lines = [*supply, *bill_input.services, *indirect_taxes]
+    energy_eur = sum_lines(energy)
+    above_cap = calculate_surplus_above_cap(bill_input, energy_eur)
+    surplus = [*bill_input.surplus, above_cap]
+    credit_eur = -sum_lines(surplus)
+    taxable = [
+        *energy,
+        *bill_input.fixed_term,
+        *surplus,
+        *bill_input.social_financing,
+        *calculate_social_discount(bill_input, energy_eur - credit_eur),
+    ]
+    supply = [*taxable, calculate_excise(bill_input, sum_lines(taxable))]
+    services = bill_input.services
+    indirect_taxes = calculate_indirect_taxes(taxes, sum_lines(supply), sum_lines(services))
+    charges = [*supply, *services, *indirect_taxes]
+    battery = calculate_battery_payments(bill_input, sum_lines(charges), above_cap.amount_eur)
 
-    tax_multiplier = (1 + taxes.electricity_tax_rate) * (1 + taxes.supply_rate)
+    energy_multiplier = calculate_energy_multiplier(bill_input)
     return Bill(
-        lines=lines,
-        total_eur=sum_lines(lines),
-        energy_eur=sum_lines(energy) * tax_multiplier,
-        surplus_eur=-sum_lines(surplus) * tax_multiplier,
+        lines=[*charges, *battery],
+        total_eur=sum_lines([*charges, *battery]),
+        energy_eur=energy_eur * energy_multiplier,
+        surplus_eur=credit_eur * energy_multiplier - sum_lines(battery),
     )
 
 
@@ -74,16 +93,25 @@ def calculate_discounts(bill_input: BillInput) -> list[Line]:
 def calculate_surplus_above_cap(bill_input: BillInput, energy_eur: FloatArray) -> Line:
     """Charge back the credit above the bill's energy cost (RD 244/2019, article 14)."""
     credit_eur = -sum_lines(bill_input.surplus)
-    cap_eur = np.maximum(energy_eur, 0)
+    cap_eur = np.maximum(energy_eur - round_to_cents(bill_input.surplus_cap_reduction_eur), 0)
     return Line(LineCode.SURPLUS_ABOVE_CAP, np.maximum(credit_eur - cap_eur, 0))
 
 
-def calculate_electricity_tax(bill_input: BillInput, base_eur: FloatArray) -> Line:
-    taxes = bill_input.taxes
-    minimum_eur = taxes.electricity_tax_minimum_eur_per_kwh * bill_input.import_kwh
-    return Line(
-        LineCode.ELECTRICITY_TAX, np.maximum(taxes.electricity_tax_rate * base_eur, minimum_eur)
-    )
+def calculate_social_discount(bill_input: BillInput, net_energy_eur: FloatArray) -> list[Line]:
+    terms = bill_input.social_discount
+    if terms is None:
+        return []
+    fixed_eur = sum_lines([*bill_input.fixed_term, *bill_input.social_financing])
+    base_eur = fixed_eur + net_energy_eur * terms.energy_share
+    return [Line(LineCode.SOCIAL_DISCOUNT, base_eur, Unit.EUR, -terms.rate)]
+
+
+def calculate_excise(bill_input: BillInput, base_eur: FloatArray) -> Line:
+    excise, import_kwh = bill_input.taxes.excise, bill_input.import_kwh
+    if isinstance(excise, HydrocarbonTax):
+        return Line(LineCode.HYDROCARBON_TAX, import_kwh, Unit.KWH, excise.eur_per_kwh)
+    tax_eur = np.maximum(excise.rate * base_eur, excise.minimum_eur_per_kwh * import_kwh)
+    return Line(LineCode.ELECTRICITY_TAX, tax_eur)
 
 
 def calculate_indirect_taxes(
@@ -97,3 +125,27 @@ def calculate_indirect_taxes(
         Line(code, supply_eur, Unit.EUR, taxes.supply_rate),
         Line(code, services_eur, Unit.EUR, taxes.services_rate),
     ]
+
+
+def calculate_battery_payments(
+    bill_input: BillInput, due_eur: FloatArray, above_cap_eur: FloatArray
+) -> list[Line]:
+    """Pay each bill, after taxes, from the balance that earlier bills stored."""
+    battery = bill_input.virtual_battery
+    if battery is None:
+        return []
+    stored_eur = round_to_cents(above_cap_eur * battery.share)
+    paid_eur = np.zeros_like(due_eur)
+    balance_eur = np.zeros(len(due_eur))
+    for month_index in battery.month_order:
+        paid_eur[:, month_index] = np.clip(due_eur[:, month_index], 0, balance_eur)
+        balance_eur += stored_eur[:, month_index] - paid_eur[:, month_index]
+    return [Line(LineCode.VIRTUAL_BATTERY, -paid_eur)]
+
+
+def calculate_energy_multiplier(bill_input: BillInput) -> Values:
+    """Return what one euro of energy adds to the total."""
+    taxes, terms = bill_input.taxes, bill_input.social_discount
+    excise_rate = 0 if isinstance(taxes.excise, HydrocarbonTax) else taxes.excise.rate
+    discount_rate = terms.rate * terms.energy_share if terms else 0
+    return (1 - discount_rate) * (1 + excise_rate) * (1 + taxes.supply_rate)

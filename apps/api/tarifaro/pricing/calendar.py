@@ -1,7 +1,7 @@
 """The 2.0TD period calendar (Circular CNMC 3/2020, article 7)."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, date, datetime, time
 from enum import IntEnum
 from zoneinfo import ZoneInfo
 
@@ -53,6 +53,11 @@ def classify_hours(hour_starts: IntArray, zone: Zone) -> HourCalendar:
     period = np.where(np.isin(clock_hour, zone.peak_clock_hours), Period.P1, Period.P2)
     period[~is_working_day | (clock_hour < OFF_PEAK_END_HOUR)] = Period.P3
     return HourCalendar(date, month, weekday, clock_hour, is_working_day, period)
+
+
+def get_day_start(day: date, time_zone: ZoneInfo) -> datetime:
+    """Return local midnight in UTC, in which adding hours is safe across a clock change."""
+    return datetime.combine(day, time(), time_zone).astimezone(UTC)
 
 
 def get_utc_offsets(instants: IntArray, time_zone: ZoneInfo) -> IntArray:

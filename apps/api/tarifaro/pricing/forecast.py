@@ -49,7 +49,12 @@ class Forecast:
     def list_line_totals(self, offer_index: int) -> list[LineTotal]:
         """List the lines that add up to the offer's cost over the billed days."""
         totals = (self.sum_line(line, offer_index) for line in self.bill.lines)
-        return [total for total in totals if total.amount_eur != 0]
+        # Free hours are listed although they cost nothing.
+        return [
+            total
+            for total in totals
+            if total.amount_eur or (total.code == LineCode.ENERGY_SPECIAL and total.quantity)
+        ]
 
     def sum_line(self, line: Line, offer_index: int) -> LineTotal:
         def sum_months(values: Values) -> float:

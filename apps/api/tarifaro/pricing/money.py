@@ -15,5 +15,5 @@ def round_to_cents(amount_eur: Values) -> FloatArray:
     return np.copysign(cents, amount_eur) / 100 + 0.0
 
 
-def convert_monthly_to_daily(monthly_price: Values) -> Values:
+def convert_monthly_to_daily(monthly_price: float) -> float:
     return monthly_price * MONTHS_PER_YEAR / DAYS_PER_YEAR

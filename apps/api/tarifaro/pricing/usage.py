@@ -8,6 +8,8 @@ from tarifaro.pricing.calendar import HOURS_PER_DAY, HourCalendar, Period, class
 from tarifaro.pricing.money import DAYS_PER_YEAR
 from tarifaro.pricing.zones import Zone
 
+MAX_MISSING_DAYS_IN_FULL_YEAR = 7
+
 
 @dataclass(frozen=True)
 class Usage:
@@ -26,6 +28,19 @@ class Usage:
     def sum_import_by_month(self, period: Period) -> FloatArray:
         return self.sum_by_month(self.import_kwh * (self.calendar.period == period))
 
+    def average_by_month(self, hourly_prices: FloatArray, hourly_kwh: FloatArray) -> FloatArray:
+        """Weight `hourly_prices` by `hourly_kwh`. A month without energy gives 0."""
+        monthly_kwh = self.sum_by_month(hourly_kwh)
+        return self.sum_by_month(hourly_prices * hourly_kwh) / np.where(monthly_kwh, monthly_kwh, 1)
+
+    @cached_property
+    def month_numbers(self) -> IntArray:
+        return self.months.astype(np.int64) % 12 + 1
+
+    @cached_property
+    def calendar_days(self) -> IntArray:
+        return ((self.months + 1).astype("datetime64[D]") - self.months).astype(np.int64)
+
     @cached_property
     def billed_days(self) -> FloatArray:
         return np.bincount(self.month_index) / HOURS_PER_DAY
@@ -33,6 +48,10 @@ class Usage:
     @property
     def covered_days(self) -> float:
         return len(self.hour_starts) / HOURS_PER_DAY
+
+    @property
+    def is_partial(self) -> bool:
+        return self.covered_days < DAYS_PER_YEAR - MAX_MISSING_DAYS_IN_FULL_YEAR
 
     @property
     def annual_scale(self) -> float:

@@ -6,7 +6,9 @@ from django.db import models
 from django.db.models.functions import Left
 
 from tarifaro.core.constraints import build_range_constraint
-from tarifaro.core.models import UuidModel
+from tarifaro.core.models import UuidModel, list_choices
+from tarifaro.pricing.gas import MAX_ANNUAL_GAS_KWH
+from tarifaro.pricing.social_discount import ANNUAL_LIMITS_KWH, DiscountCategory
 from tarifaro.pricing.zones import Zone, get_zone
 from tarifaro.supplies.cups import BASE_LENGTH
 from tarifaro.tariffs.models import EnergyKind, Tariff
@@ -26,13 +28,26 @@ class Supply(UuidModel):
     cups = models.CharField(max_length=22)
     alias = models.CharField(max_length=60)
     postcode = models.CharField(max_length=5, validators=[RegexValidator(POSTCODE_PATTERN)])
-    power_p1_kw = models.DecimalField(max_digits=5, decimal_places=3, validators=POWER_VALIDATORS)
-    power_p2_kw = models.DecimalField(max_digits=5, decimal_places=3, validators=POWER_VALIDATORS)
+    power_p1_kw = models.DecimalField(
+        max_digits=5, decimal_places=3, null=True, validators=POWER_VALIDATORS
+    )
+    power_p2_kw = models.DecimalField(
+        max_digits=5, decimal_places=3, null=True, validators=POWER_VALIDATORS
+    )
+    annual_gas_kwh = models.PositiveIntegerField(
+        null=True, validators=[MaxValueValidator(MAX_ANNUAL_GAS_KWH)]
+    )
     current_tariff = models.ForeignKey(Tariff, null=True, on_delete=models.RESTRICT)
     seasonal = models.BooleanField(default=False)
     second_home = models.BooleanField(default=False)
     has_solar = models.BooleanField(default=False)
     has_electric_vehicle = models.BooleanField(default=False)
+    social_discount = models.CharField(
+        max_length=20, choices=list_choices(DiscountCategory), blank=True
+    )
+    social_discount_limit_kwh = models.PositiveSmallIntegerField(
+        choices=[(limit, str(limit)) for limit in ANNUAL_LIMITS_KWH], default=ANNUAL_LIMITS_KWH[0]
+    )
     # A stored comparison older than this is recomputed.
     data_changed_at = models.DateTimeField()
     created_at = models.DateTimeField(auto_now_add=True)
@@ -47,6 +62,12 @@ class Supply(UuidModel):
                 name="supply_postcode_is_spanish",
                 condition=models.Q(postcode__regex=POSTCODE_PATTERN),
             ),
+            models.CheckConstraint(
+                name="supply_electricity_has_power",
+                condition=models.Q(kind=EnergyKind.GAS)
+                | models.Q(power_p1_kw__isnull=False, power_p2_kw__isnull=False),
+            ),
+            build_range_constraint("annual_gas_kwh", 0, MAX_ANNUAL_GAS_KWH),
             build_range_constraint("power_p1_kw", MIN_POWER_KW, MAX_POWER_KW),
             build_range_constraint("power_p2_kw", MIN_POWER_KW, MAX_POWER_KW),
         ]

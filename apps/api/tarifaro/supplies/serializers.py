@@ -4,6 +4,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from stdnum.es import cups as stdnum_cups
 
+from tarifaro.core.models import list_choices
+from tarifaro.pricing.social_discount import DiscountCategory
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.serializers import TariffSerializer, TypedPricesSerializer
 from tarifaro.tariffs.typed_prices import get_typed_prices
@@ -13,6 +15,9 @@ EDITABLE_FIELDS = [
     "postcode",
     "power_p1_kw",
     "power_p2_kw",
+    "annual_gas_kwh",
+    "social_discount",
+    "social_discount_limit_kwh",
     "seasonal",
     "second_home",
     "has_solar",
@@ -26,6 +31,7 @@ class SupplySerializer(serializers.ModelSerializer):
     current_tariff_id = serializers.UUIDField(read_only=True, allow_null=True)
     current_tariff = TariffSerializer(read_only=True, allow_null=True)
     current_prices = serializers.SerializerMethodField()
+    social_discount = serializers.ChoiceField(list_choices(DiscountCategory), allow_blank=True)
 
     class Meta:
         model = Supply

@@ -7,10 +7,11 @@ from django.utils import timezone
 
 from tarifaro.accounts.models import User
 from tarifaro.core.errors import ApplicationError, ConflictError
-from tarifaro.pricing.zones import get_zone
+from tarifaro.pricing.offers import TariffType
+from tarifaro.pricing.zones import MAINLAND, get_zone
 from tarifaro.supplies.cups import get_base_cups
 from tarifaro.supplies.models import Supply
-from tarifaro.tariffs.models import Tariff
+from tarifaro.tariffs.models import EnergyKind, Tariff
 from tarifaro.tariffs.selectors import list_visible_tariffs
 from tarifaro.tariffs.typed_prices import create_private_tariff
 
@@ -40,10 +41,22 @@ def save_supply(supply: Supply, values: dict[str, Any], now: datetime) -> Supply
         setattr(supply, field_name, values[field_name])
     if values.keys() & TARIFF_KEYS:
         supply.current_tariff = resolve_current_tariff(supply, values, timezone.localdate(now))
+    # The social discount exists only on PVPC.
+    if supply.current_tariff and supply.current_tariff.type != TariffType.REGULATED:
+        supply.social_discount = ""
+    check_kind_requirements(supply)
     supply.data_changed_at = now
     supply.save()
     delete_unused_private_tariffs(supply.user)
     return supply
+
+
+def check_kind_requirements(supply: Supply) -> None:
+    if supply.kind == EnergyKind.ELECTRICITY and not (supply.power_p1_kw and supply.power_p2_kw):
+        raise ApplicationError("required", "Electricity requires power_p1_kw and power_p2_kw.")
+    if supply.kind == EnergyKind.GAS and supply.zone != MAINLAND:
+        message = f"Gas is priced only where VAT applies, not in postcode {supply.postcode}."
+        raise ApplicationError("gas_zone_unsupported", message)
 
 
 def resolve_current_tariff(supply: Supply, values: dict[str, Any], today: date) -> Tariff | None:

@@ -5,7 +5,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 
-from tarifaro.tariffs.models import RegulatedRate, Supplier, Tariff
+from tarifaro.tariffs.models import Promotion, RegulatedRate, Supplier, Tariff
 from tarifaro.tariffs.services import has_equal_prices, save_tariff_version
 
 
@@ -13,6 +13,11 @@ from tarifaro.tariffs.services import has_equal_prices, save_tariff_version
 class SupplierAdmin(admin.ModelAdmin):
     list_display = ["name", "logo"]
     search_fields = ["name"]
+
+
+@admin.register(Promotion)
+class PromotionAdmin(admin.ModelAdmin):
+    list_display = ["text", "supplier", "referral_code", "valid_to"]
 
 
 @admin.register(Tariff)

@@ -1,4 +1,4 @@
-from dataclasses import dataclass, fields
+from dataclasses import dataclass, field, fields
 from datetime import date, datetime
 from uuid import UUID
 
@@ -7,23 +7,25 @@ from django.db.models import F, Max, Q, QuerySet
 from django.db.models.functions import Cast, Lower
 
 from tarifaro.pricing.offers import Offer
-from tarifaro.tariffs.models import RegulatedRate, Tariff, TariffType
+from tarifaro.tariffs.models import MarketPrice, Promotion, RegulatedRate, Tariff
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(slots=True)
 class TariffOffer(Offer):
     """A Tariff row as pricing reads it, with what identifies it and restricts it."""
 
-    id: UUID
-    name: str
-    type: TariffType
-    supplier_name: str | None
-    supplier_logo: str | None
-    discount_conditions: list[str]
-    min_power_kw: float | None
-    max_power_kw: float | None
-    min_annual_kwh: int | None
-    max_annual_kwh: int | None
+    name: str = ""
+    supplier_name: str | None = None
+    supplier_logo: str | None = None
+    discount_conditions: list[str] = field(default_factory=list)
+    min_power_kw: float | None = None
+    max_power_kw: float | None = None
+    min_annual_kwh: int | None = None
+    max_annual_kwh: int | None = None
+    gas_toll_band: str = ""
+    minimum_term_months: int | None = None
+    new_customers_only: bool = False
+    id: UUID = field(kw_only=True)
 
 
 def list_catalogue(kind: str, today: date) -> QuerySet[Tariff]:
@@ -40,11 +42,17 @@ def list_visible_tariffs(user_id: UUID) -> QuerySet[Tariff]:
     return Tariff.objects.filter(Q(owner=None) | Q(owner_id=user_id)).select_related("supplier")
 
 
+def list_promotions(today: date) -> QuerySet[Promotion]:
+    return Promotion.objects.filter(valid_to__gte=today).order_by("valid_to", "id")
+
+
 def load_offers(tariffs: QuerySet[Tariff]) -> list[TariffOffer]:
-    """Read rows as floats; model instances with Decimal fields cost more than pricing them."""
-    names = [field.name for field in fields(TariffOffer)]
-    rows = tariffs.values_list(*map(select_column, names))
-    return [TariffOffer(**dict(zip(names, row, strict=True))) for row in rows]
+    """Read rows as floats, unordered. Model instances would cost more than pricing them."""
+    columns = (select_column(offer_field.name) for offer_field in fields(TariffOffer))
+    return [
+        TariffOffer(*values, id=tariff_id)
+        for *values, tariff_id in tariffs.order_by().values_list(*columns)
+    ]
 
 
 def select_column(name: str) -> F | Cast:
@@ -61,7 +69,11 @@ def get_logo_url(logo_name: str | None) -> str | None:
 
 
 def get_prices_changed_at() -> datetime | None:
-    """Return the time of the last change to the catalogue or to a regulated rate."""
-    querysets = (Tariff.objects.filter(owner=None), RegulatedRate.objects.all())
+    """Return the time of the last change to the catalogue, a rate or a market price."""
+    querysets = (
+        Tariff.objects.filter(owner=None),
+        RegulatedRate.objects.all(),
+        MarketPrice.objects.all(),
+    )
     change_times = (rows.aggregate(latest=Max("updated_at"))["latest"] for rows in querysets)
     return max(filter(None, change_times), default=None)

@@ -42,7 +42,10 @@ def import_tariff(record: Record) -> None:
     record.validate_instance(tariff)
 
     versions = Tariff.objects.filter(
-        supplier=tariff.supplier, name__iexact=tariff.name, kind=tariff.kind
+        supplier=tariff.supplier,
+        name__iexact=tariff.name,
+        kind=tariff.kind,
+        gas_toll_band=tariff.gas_toll_band,
     )
     latest = versions.order_by("valid_from", "updated_at").last()
     if latest and tariff.valid_from < latest.valid_from:

@@ -5,8 +5,10 @@ from datetime import date
 from decimal import Decimal
 
 from tarifaro.accounts.models import User
+from tarifaro.core.errors import ApplicationError
 from tarifaro.pricing.money import DAYS_PER_YEAR, MONTHS_PER_YEAR
-from tarifaro.tariffs.models import PowerPriceUnit, Tariff, TariffType
+from tarifaro.pricing.offers import TariffType
+from tarifaro.tariffs.models import EnergyKind, PowerPriceUnit, Tariff
 
 DAYS_PER_UNIT: dict[str, Decimal] = {
     PowerPriceUnit.DAY: Decimal(1),
@@ -21,16 +23,22 @@ class TypedPrices:
     energy_price_p1: Decimal
     energy_price_p2: Decimal
     energy_price_p3: Decimal
-    power_price_p1: Decimal
-    power_price_p2: Decimal
+    power_price_p1: Decimal = Decimal(0)
+    power_price_p2: Decimal = Decimal(0)
     power_price_unit: str = PowerPriceUnit.DAY
     energy_discount_percent: Decimal = Decimal(0)
     surplus_price: Decimal | None = None
     fixed_monthly_eur: Decimal = Decimal(0)
+    fixed_daily_eur: Decimal = Decimal(0)
+    virtual_battery_percent: Decimal = Decimal(0)
 
 
 def create_private_tariff(*, owner: User, kind: str, prices: TypedPrices, today: date) -> Tariff:
+    if kind == EnergyKind.ELECTRICITY and not prices.power_price_p1:
+        raise ApplicationError("required", "Electricity prices require power_price_p1.")
     has_single_price = prices.energy_price_p1 == prices.energy_price_p2 == prices.energy_price_p3
+    if kind == EnergyKind.GAS and not has_single_price:
+        raise ApplicationError("invalid", "The three energy prices of gas must be equal.")
     tariff = Tariff(
         owner=owner,
         kind=kind,
@@ -58,4 +66,6 @@ def get_typed_prices(tariff: Tariff) -> TypedPrices:
         energy_discount_percent=tariff.energy_discount_percent,
         surplus_price=tariff.surplus_price,
         fixed_monthly_eur=tariff.fixed_monthly_eur,
+        fixed_daily_eur=tariff.fixed_daily_eur,
+        virtual_battery_percent=tariff.virtual_battery_percent,
     )

@@ -9,9 +9,20 @@ from rest_framework.views import APIView
 from tarifaro.core.negotiation import IgnoreAcceptHeader
 from tarifaro.core.validation import validate_input
 from tarifaro.core.views import PublicView
+from tarifaro.pricing.social_discount import Applicant
+from tarifaro.pricing.zones import get_zone
 from tarifaro.tariffs import selectors
+from tarifaro.tariffs.market.daily import list_price_days
 from tarifaro.tariffs.models import Supplier
-from tarifaro.tariffs.serializers import TariffQuerySerializer, TariffSerializer
+from tarifaro.tariffs.serializers import (
+    ApplicantSerializer,
+    AssessmentSerializer,
+    PriceDaySerializer,
+    PriceQuerySerializer,
+    TariffQuerySerializer,
+    TariffSerializer,
+)
+from tarifaro.tariffs.social_discount import assess_applicant
 
 
 class TariffListView(APIView):
@@ -30,3 +41,20 @@ class LogoView(PublicView):
     def get(self, request: Request, file_name: str) -> FileResponse:
         supplier = get_object_or_404(Supplier, logo=f"logos/{file_name}")
         return FileResponse(supplier.logo.open(), headers={"Cache-Control": "max-age=86400"})
+
+
+class MarketPriceView(APIView):
+    @extend_schema(parameters=[PriceQuerySerializer], responses=PriceDaySerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """List the hourly PVPC prices of today and, once published, tomorrow."""
+        query = validate_input(PriceQuerySerializer, request.query_params)
+        zone = get_zone(query["province"])
+        return Response(list_price_days(timezone.localdate(timezone=zone.time_zone), zone))
+
+
+class SocialDiscountView(APIView):
+    @extend_schema(request=ApplicantSerializer, responses=AssessmentSerializer)
+    def post(self, request: Request) -> Response:
+        """Assess a household's eligibility for the social discount. Nothing is stored."""
+        applicant = Applicant(**validate_input(ApplicantSerializer, request.data))
+        return Response(assess_applicant(applicant, timezone.localdate()))

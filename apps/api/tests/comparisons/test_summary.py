@@ -6,6 +6,10 @@ from tarifaro.comparisons.models import Comparison
 from tests.factories import NOW, TariffFactory, create_hours
 
 
+def get_saving(summary):
+    return summary["supplies"][0]["best_saving_eur"]
+
+
 @pytest.fixture
 def first_summary(client, supply, time_machine):
     create_hours(supply, day_count=60, end=date(2026, 12, 20))
@@ -16,7 +20,7 @@ def first_summary(client, supply, time_machine):
 
 
 def test_summary_agrees_with_the_comparison(first_summary, get_comparison):
-    assert first_summary["total_saving_eur"] == get_comparison()["results"][0]["saving_eur"]
+    assert get_saving(first_summary) == get_comparison()["results"][0]["saving_eur"]
 
 
 def test_last_month_is_the_latest_complete_one(first_summary):
@@ -38,4 +42,4 @@ def test_new_readings_update_the_summary(client, supply, first_summary):
 def test_new_offer_updates_the_summary(client, first_summary):
     TariffFactory(energy_price_p1="0.05")
 
-    assert client.get("/summary").json()["total_saving_eur"] > first_summary["total_saving_eur"]
+    assert get_saving(client.get("/summary").json()) > get_saving(first_summary)

@@ -3,8 +3,8 @@ from datetime import date, timedelta
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tarifaro.consumption.labels import get_day_start
 from tarifaro.core.errors import ApplicationError
+from tarifaro.pricing.calendar import get_day_start
 from tarifaro.pricing.zones import MADRID
 from tests.consumption.files import build_csv, build_day_lines, parse_hours
 

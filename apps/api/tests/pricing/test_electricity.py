@@ -1,7 +1,10 @@
-from tests.pricing.builders import build_offer, build_scenario, get_line_amounts
-
-JUNE_HOUR_COUNT = 720
-JULY_HOUR_COUNT = 744
+from tests.pricing.builders import (
+    JULY_HOUR_COUNT,
+    JUNE_HOUR_COUNT,
+    build_offer,
+    build_scenario,
+    get_line_amounts,
+)
 
 
 def test_month_is_billed_line_by_line():

@@ -6,15 +6,29 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from tarifaro.pricing.money import round_to_cents
-from tests.pricing.builders import build_offer, build_scenario
+from tarifaro.pricing.offers import SpecialRule
+from tests.pricing.builders import RATES, build_hourly_offer, build_offer, build_scenario
 
 prices = st.integers(1, 400_000).map(lambda millionths: millionths / 1e6)
-offers = st.builds(
-    build_offer,
-    energy_prices=st.tuples(prices, prices, prices) | prices.map(lambda price: (price,) * 3),
-    surplus_price=st.none() | prices,
-    energy_discount_percent=st.integers(0, 30),
-    fixed_monthly_eur=st.integers(0, 10),
+single_prices = prices.map(lambda price: (price,) * 3)
+terms = {
+    "surplus_price": st.none() | prices,
+    "has_indexed_surplus": st.booleans(),
+    "surplus_cap_excludes_tolls": st.booleans(),
+    "virtual_battery_percent": st.sampled_from([0, 80, 100]),
+    "energy_discount_percent": st.integers(0, 30),
+    "fixed_monthly_eur": st.integers(0, 10),
+}
+offers = st.one_of(
+    st.builds(build_offer, st.tuples(prices, prices, prices) | single_prices, **terms),
+    st.builds(build_hourly_offer, st.sampled_from(["indexed", "regulated"]), **terms),
+    st.builds(
+        build_offer,
+        single_prices,
+        special_rule=st.sampled_from(SpecialRule),
+        special_hour_count=st.integers(1, 8),
+        **terms,
+    ),
 )
 
 
@@ -42,10 +56,36 @@ def test_lines_add_up_to_the_total(hourly_kwh, offer):
 
 
 @given(hourly_kwh=generate_hourly_kwh(), offer=offers)
-def test_surplus_credit_never_exceeds_the_energy_cost_of_its_month(hourly_kwh, offer):
-    bill = build_scenario(*hourly_kwh).price_offers([offer]).bill
+def test_surplus_credit_never_exceeds_the_cap_of_its_month(hourly_kwh, offer):
+    scenario = build_scenario(*hourly_kwh)
+    usage = scenario.usage
+    tolls = np.take(RATES.energy_tolls_eur_per_kwh, usage.calendar.period)
+    excluded_eur = usage.sum_by_month(usage.import_kwh * tolls) * offer.surplus_cap_excludes_tolls
 
-    assert (bill.surplus_eur <= bill.energy_eur).all()
+    lines = scenario.price_offers([offer]).bill.lines
+
+    credit_eur = -sum(line.amount_eur for line in lines if line.code.startswith("surplus"))
+    energy_eur = sum(line.amount_eur for line in lines if line.code.startswith("energy"))
+    assert (credit_eur <= np.maximum(energy_eur - round_to_cents(excluded_eur), 0) + 1e-9).all()
+
+
+@given(
+    hourly_kwh=generate_hourly_kwh(),
+    offer=offers,
+    extra_kwh=st.floats(0.5, 5),
+    step=st.integers(1, 30),
+)
+def test_more_import_never_costs_less(hourly_kwh, offer, extra_kwh, step):
+    import_kwh, export_kwh = hourly_kwh
+    larger_import_kwh = import_kwh.copy()
+    larger_import_kwh[::step] += extra_kwh
+
+    smaller, larger = (
+        build_scenario(kwh, export_kwh).price_offers([offer])
+        for kwh in (import_kwh, larger_import_kwh)
+    )
+
+    assert larger.annual_eur >= smaller.annual_eur
 
 
 @given(hourly_kwh=generate_hourly_kwh(), catalogue=st.lists(offers, min_size=2, max_size=5))

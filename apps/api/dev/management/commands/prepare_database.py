@@ -9,6 +9,7 @@ from django.db import connection
 from django.utils import timezone
 from psycopg import sql
 
+from dev.demo.market_prices import seed_market_prices
 from dev.demo.seed import seed_database
 from tarifaro.tariffs.models import RegulatedRate
 
@@ -25,6 +26,7 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
         if not RegulatedRate.objects.exists():
             seed_database(timezone.now())
+        seed_market_prices(timezone.now())
 
 
 def check_redis() -> None:
