@@ -28,3 +28,17 @@ export function createOptionalDecimalSchema(t: TFunction): z.ZodString {
       t("common.numberRequired"),
     );
 }
+
+/** Parses an amount with at most two decimals, so `12.600` and `12,600` both mean 12600. */
+export function parseAmount(text: string): number {
+  return parseDecimal(text.replace(/[.,\s](?=\d{3}(\D|$))/g, ""));
+}
+
+export function createAmountSchema(t: TFunction): z.ZodString {
+  return z
+    .string()
+    .refine(
+      text => !Number.isNaN(parseAmount(text)),
+      t("common.amountRequired"),
+    );
+}

@@ -5,6 +5,8 @@ const DATE_STYLES = {
   full: { day: "numeric", month: "short", year: "numeric" },
   monthYear: { month: "long", year: "numeric" },
   shortMonthYear: { month: "short", year: "numeric" },
+  month: { month: "long" },
+  weekday: { weekday: "long" },
   monthInitial: { month: "narrow" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -56,6 +58,18 @@ export class Formatter {
     return new Date(isoDate.slice(0, 10)).toLocaleDateString(
       this.locale,
       options,
+    );
+  }
+
+  /** `weekday` 1 is Monday, as was 1 January 2024. */
+  formatWeekday(weekday: number): string {
+    return this.formatDate(`2024-01-0${weekday}`, "weekday");
+  }
+
+  formatMonth(month: number): string {
+    return this.formatDate(
+      `2024-${String(month).padStart(2, "0")}-01`,
+      "month",
     );
   }
 

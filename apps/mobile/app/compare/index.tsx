@@ -14,9 +14,10 @@ export function CompareScreen() {
   return (
     <QueryState query={comparisonQuery}>
       {comparison =>
-        comparison.missing_data === "consumption" ? (
+        comparison.missing_data === "consumption" ||
+        comparison.missing_data === "annual_gas_kwh" ? (
           <ScrollContent isRefreshable>
-            <MissingDataPrompt missingData="consumption" />
+            <MissingDataPrompt missingData={comparison.missing_data} />
           </ScrollContent>
         ) : (
           <Ranking comparison={comparison} />

@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ConsumptionImportScreen } from "@/app/consumption-import";
 import { OfferScreen } from "@/app/offer";
+import { PricesScreen } from "@/app/prices";
 import { SignInScreen } from "@/app/sign-in";
+import { SocialDiscountScreen } from "@/app/social-discount";
 import { SupplyScreen } from "@/app/supply";
 import { AddSupplyScreen } from "@/app/supply-form/add";
 import { EditSupplyScreen } from "@/app/supply-form/edit";
@@ -37,6 +39,11 @@ export function RootNavigator() {
               component={ConsumptionImportScreen}
             />
             <Stack.Screen name="Offer" component={OfferScreen} />
+            <Stack.Screen name="Prices" component={PricesScreen} />
+            <Stack.Screen
+              name="SocialDiscount"
+              component={SocialDiscountScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -17,6 +17,8 @@ export type RootStackParams = {
   AddSupply: undefined;
   EditSupply: { supplyId: string; isTariffOnly?: boolean };
   ConsumptionImport: { supplyId: string };
+  Prices: undefined;
+  SocialDiscount: undefined;
   Offer: { supplyId: string; tariffId: string };
 };
 

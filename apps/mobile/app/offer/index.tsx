@@ -13,6 +13,8 @@ import { useApi } from "@/lib/runtime";
 
 import { CostCard } from "./_/cost-card";
 import { FormulaSection } from "./_/formula-section";
+import { PromotionCard } from "./_/promotion-card";
+import { TermsSection } from "./_/terms-section";
 
 export function OfferScreen({ route }: ScreenProps<"Offer">) {
   const { t } = useTranslation();
@@ -38,7 +40,11 @@ export function OfferScreen({ route }: ScreenProps<"Offer">) {
         {breakdown => (
           <ScrollContent isRefreshable>
             <CostCard breakdown={breakdown} />
+            <TermsSection breakdown={breakdown} />
             <FormulaSection breakdown={breakdown} />
+            {breakdown.promotions.map(promotion => (
+              <PromotionCard key={promotion.text_es} promotion={promotion} />
+            ))}
             {breakdown.url !== "" && (
               <Button
                 icon="open-outline"
@@ -50,6 +56,8 @@ export function OfferScreen({ route }: ScreenProps<"Offer">) {
               {t("offer.checkedOn", {
                 date: formatter.formatDate(breakdown.checked_on),
               })}
+              {breakdown.rates_expired_on &&
+                ` ${t("compare.ratesExpired", { date: formatter.formatDate(breakdown.rates_expired_on) })}`}
               {"\n"}
               {t("offer.noContact")}
             </Text>

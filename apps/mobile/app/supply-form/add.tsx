@@ -4,12 +4,11 @@ import type { ScreenProps } from "@/app/navigation/routes";
 import { Screen } from "@/components/screen/screen";
 import { useApi } from "@/lib/runtime";
 
-import { buildCreateBody, EMPTY_VALUES } from "./_/form-values";
-import { HomeSection } from "./_/home-section";
-import { IdentitySection } from "./_/identity-section";
-import { PowerSection } from "./_/power-section";
+import { EMPTY_VALUES } from "./_/form-values";
+import { KindField } from "./_/kind-field";
+import { buildCreateBody } from "./_/request-body";
 import { SupplyForm } from "./_/supply-form";
-import { TariffSection } from "./_/tariff-section";
+import { SupplySections } from "./_/supply-sections";
 
 export function AddSupplyScreen({ navigation }: ScreenProps<"AddSupply">) {
   const { t } = useTranslation();
@@ -24,10 +23,8 @@ export function AddSupplyScreen({ navigation }: ScreenProps<"AddSupply">) {
           createSupply.mutateAsync({ body: buildCreateBody(values) })
         }
       >
-        <IdentitySection isCupsEditable />
-        <PowerSection />
-        <TariffSection />
-        <HomeSection />
+        <KindField />
+        <SupplySections isNew />
       </SupplyForm>
     </Screen>
   );

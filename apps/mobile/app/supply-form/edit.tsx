@@ -9,11 +9,10 @@ import { useSupplyQuery } from "@/lib/supply";
 import { showToast } from "@/lib/toast";
 
 import { DeleteSupplyButton } from "./_/delete-supply-button";
-import { buildFormValues, buildUpdateBody } from "./_/form-values";
-import { HomeSection } from "./_/home-section";
-import { IdentitySection } from "./_/identity-section";
-import { PowerSection } from "./_/power-section";
+import { buildFormValues } from "./_/form-values";
+import { buildUpdateBody } from "./_/request-body";
 import { SupplyForm } from "./_/supply-form";
+import { SupplySections } from "./_/supply-sections";
 import { TariffSection } from "./_/tariff-section";
 
 export function EditSupplyScreen({
@@ -53,10 +52,7 @@ export function EditSupplyScreen({
               })
             }
           >
-            {!isTariffOnly && <IdentitySection />}
-            {!isTariffOnly && <PowerSection />}
-            <TariffSection />
-            {!isTariffOnly && <HomeSection />}
+            {isTariffOnly ? <TariffSection /> : <SupplySections />}
           </SupplyForm>
         )}
       </QueryState>

@@ -16,7 +16,9 @@ export function SupplyScreen({ navigation, route }: ScreenProps<"Supply">) {
   const supplyQuery = useSupplyQuery(supplyId);
 
   function describeSupply(supply: Schemas["Supply"]): string {
-    const powers = [...new Set([supply.power_p1_kw, supply.power_p2_kw])];
+    const powers = [
+      ...new Set([supply.power_p1_kw, supply.power_p2_kw]),
+    ].filter(powerKw => powerKw !== null);
     return [
       t(`supply.kinds.${supply.kind}`),
       ...powers.map(powerKw => formatter.formatQuantity(powerKw, "kW", 3)),

@@ -1,14 +1,20 @@
 import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui/text";
+import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
+import { roundSaving } from "@/lib/savings";
 
-type SavingLabelProps = { savingEur: number | null };
+type SavingLabelProps = { offer: Schemas["RankedOffer"] };
 
-export function SavingLabel({ savingEur }: SavingLabelProps) {
+export function SavingLabel({ offer }: SavingLabelProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (savingEur === null || Math.round(savingEur) === 0) return null;
+  const savingEur = roundSaving(
+    offer.saving_eur,
+    offer.annual_eur + (offer.saving_eur ?? 0),
+  );
+  if (savingEur === 0) return null;
   return (
     <Text
       variant="label"

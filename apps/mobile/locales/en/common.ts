@@ -1,4 +1,7 @@
 export const common = {
+  copied: "Copied.",
+  amountRequired: "Enter an amount, such as 8500.",
+  hourRange: "{{start}}:00–{{end}}:00",
   back: "Back",
   cancel: "Cancel",
   delete: "Delete",

@@ -1,5 +1,12 @@
 export const compare = {
   tab: "Compare",
+
+  recentLevel:
+    "If the market stays as in the last 90 days, it would cost {{amount}} a year.",
+  gasBasis: "{{consumption}} a year · consumption band {{band}}",
+  socialDiscountWarning:
+    "Your cost includes the social discount. If you leave the regulated tariff (PVPC), you lose it.",
+  unpriced: "Offers not priced",
   saving: "You now pay {{current}} a year. You could save",
   bestCost: "With the best offer you would pay",
   currentCost: "You now pay",
@@ -12,21 +19,37 @@ export const compare = {
     "We work out the year from {{days}} days. Twelve months give a more reliable result.",
   saves: "You save {{amount}}",
   costsMore: "{{amount}} more",
-  method:
-    "We rank by first-year cost alone, with taxes and your current contracted power.",
+  method: "We rank by first-year cost alone, with taxes.",
+  powerBasis: "We use your current contracted power for the whole period.",
   ratesExpired:
     "One regulated value is the last we know of, in force until {{date}}.",
   importMore: "Import more consumption",
   filterLabel: "Offer type",
   filters: {
+    advanced: "Special hours",
+    indexed: "Indexed",
+    regulated: "Regulated",
+    promotion: "With a promotion",
     all: "All",
     fixed: "Fixed price",
     tou: "Time of use",
     surplus: "Pay for surplus",
     special: "Special discount",
   },
-  types: { fixed: "Fixed price", tou: "Time of use" },
+  types: {
+    advanced: "Special hours",
+    indexed: "Indexed",
+    regulated: "Regulated tariff",
+    fixed: "Fixed price",
+    tou: "Time of use",
+  },
   badges: {
+    virtual_battery: "Virtual battery",
+    loses_social_discount: "Loses the social discount",
+    intro_price: "Introductory price",
+    minimum_term: "Minimum term",
+    new_customers_only: "New customers only",
+    promotion: "Promotion",
     current: "Your tariff",
     second_home: "Second home",
     seasonal: "Seasonal",
@@ -36,6 +59,12 @@ export const compare = {
   },
   split: { fixed: "Fixed", energy: "Energy", surplus: "Surplus" },
   reasons: {
+    market_price:
+      "At market prices, your energy would have cost {{percent}} less than with a typical offer.",
+    special_hours:
+      "The best offer's cheap hours match yours: your energy costs {{percent}} less than with a typical offer.",
+    low_gas_price:
+      "The gas you use is {{percent}} of your bill, so a low price per kWh suits you.",
     off_peak_use:
       "{{percent}} of your use is off-peak, so a time-of-use tariff suits you.",
     daytime_use:
@@ -51,6 +80,18 @@ export const compare = {
       "No offer in the catalogue accepts this supply. Check its details or come back later.",
   },
   missing: {
+    annual_gas_kwh: {
+      title: "We need your annual gas consumption",
+      message:
+        "Gas use differs a lot between winter and summer, so we need a whole year's kWh.",
+      action: "Add my consumption",
+    },
+    market_prices: {
+      title: "We can't price your tariff yet",
+      message:
+        "We're missing hourly market prices. Until they arrive, you can enter the average prices from your bill.",
+      action: "Enter my prices",
+    },
     consumption: {
       title: "We need your consumption to compare",
       message:
@@ -76,6 +117,8 @@ export const compare = {
     },
   },
   errors: {
+    market_prices_missing:
+      "Over 10% of the hourly market prices are missing, and we won't give you a wrong figure.",
     consumption_missing: "There isn't enough consumption to work this out.",
     rate_missing:
       "A regulated value is missing and we won't give you a wrong figure. Try again later.",

@@ -9,7 +9,7 @@ export const home = {
   saving: "You can save",
   alreadyBest: "Already the best",
   welcome: {
-    title: "Are you overpaying for electricity?",
+    title: "Are you overpaying for electricity or gas?",
     message: "Find out from what you really use.",
     addFirst: "Add your first supply",
   },

@@ -4,5 +4,7 @@ export { compare } from "./compare";
 export { consumptionImport } from "./consumption-import";
 export { home } from "./home";
 export { offer } from "./offer";
+export { prices } from "./prices";
 export { signIn } from "./sign-in";
+export { socialDiscount } from "./social-discount";
 export { supply } from "./supply";

@@ -3,8 +3,37 @@ export const supply = {
   add: "New supply",
   edit: "Edit supply",
   saved: "Changes saved.",
-  kinds: { electricity: "Electricity" },
+
+  gas: {
+    annualKwh: "A year's consumption (kWh)",
+    annualKwhHint:
+      "It's usually on your bill. Don't multiply a winter bill. Leave it empty if you don't know.",
+    fixedDaily: "Fixed term (€/day)",
+    fixedDailyHint: "If your bill gives it per month, use the next field.",
+    fixedMonthly: "Fixed term or services (€/month)",
+  },
+  socialDiscount: {
+    question: "Do you have the social discount?",
+    categories: {
+      none: "No",
+      vulnerable: "Vulnerable",
+      severely_vulnerable: "Severely vulnerable",
+    },
+    limit: "Discounted kWh a year",
+    households: {
+      "1587": "One or two people.",
+      "2222": "Three people, two if one is a minor, or a minimum pension.",
+      "2698": "Four people, or three if two are minors.",
+      "4761":
+        "Five or more people, four if three are minors, or a large family.",
+    },
+  },
+  kinds: {
+    gas: "Gas",
+    electricity: "Electricity",
+  },
   form: {
+    kind: "Supply type",
     alias: "Name",
     aliasPlaceholder: "Home",
     cupsHint:
@@ -19,7 +48,7 @@ export const supply = {
   },
   power: {
     title: "Contracted power",
-    description: "It's on your bill. Most homes have 3.45 to 5.75 kW.",
+    description: "It's on your bill. Most homes have 3.45 to 5.75\u00a0kW.",
     p1: "Peak, P1 (kW)",
     p1Hint: "Working days from 8:00 to midnight.",
     p2: "Off-peak, P2 (kW)",
@@ -56,6 +85,7 @@ export const supply = {
       "Go back and copy the prices from your bill into “My prices”.",
   },
   prices: {
+    hasVirtualBattery: "I have a virtual battery",
     hasPeriods: "The price depends on the hour",
     energy: "Energy (€/kWh)",
     energyP1: "Peak energy, P1 (€/kWh)",
@@ -79,6 +109,8 @@ export const supply = {
     done: "Supply deleted.",
   },
   errors: {
+    gas_zone_unsupported:
+      "We compare gas only on the mainland and in the Balearics.",
     cups_invalid: "The check letters don't match. Check the CUPS on your bill.",
     cups_duplicate: "You already have a supply with this CUPS.",
     power_price_implausible:

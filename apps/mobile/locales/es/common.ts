@@ -1,4 +1,7 @@
 export const common = {
+  copied: "Copiado.",
+  amountRequired: "Escribe una cantidad, como 8500.",
+  hourRange: "{{start}}–{{end}}\u00a0h",
   back: "Atrás",
   cancel: "Cancelar",
   delete: "Eliminar",

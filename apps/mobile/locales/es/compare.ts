@@ -1,5 +1,12 @@
 export const compare = {
   tab: "Comparar",
+
+  recentLevel:
+    "Si el mercado sigue como en los últimos 90 días, costaría {{amount}} al año.",
+  gasBasis: "{{consumption}} al año · tramo de consumo {{band}}",
+  socialDiscountWarning:
+    "Tu coste incluye el bono social. Si dejas la tarifa regulada (PVPC), lo pierdes.",
+  unpriced: "Ofertas sin calcular",
   saving: "Ahora pagas {{current}} al año. Podrías ahorrar",
   bestCost: "Con la mejor oferta pagarías",
   currentCost: "Ahora pagas",
@@ -12,21 +19,37 @@ export const compare = {
     "Calculamos el año a partir de {{days}} días. Con 12 meses el resultado es más fiable.",
   saves: "Ahorras {{amount}}",
   costsMore: "{{amount}} más",
-  method:
-    "Ordenamos solo por el coste del primer año, con impuestos y tu potencia actual.",
+  method: "Ordenamos solo por el coste del primer año, con impuestos.",
+  powerBasis: "Usamos tu potencia contratada actual en todo el periodo.",
   ratesExpired:
     "Algún valor regulado es el último que conocemos, vigente hasta el {{date}}.",
   importMore: "Importar más consumo",
   filterLabel: "Tipo de oferta",
   filters: {
+    advanced: "Horas especiales",
+    indexed: "Indexadas",
+    regulated: "Regulada",
+    promotion: "Con promoción",
     all: "Todas",
     fixed: "Precio fijo",
     tou: "Por periodos",
     surplus: "Pagan excedentes",
     special: "Descuento especial",
   },
-  types: { fixed: "Precio fijo", tou: "Por periodos" },
+  types: {
+    advanced: "Horas especiales",
+    indexed: "Indexada",
+    regulated: "Tarifa regulada",
+    fixed: "Precio fijo",
+    tou: "Por periodos",
+  },
   badges: {
+    virtual_battery: "Batería virtual",
+    loses_social_discount: "Pierdes el bono social",
+    intro_price: "Precio de bienvenida",
+    minimum_term: "Con permanencia",
+    new_customers_only: "Solo nuevos clientes",
+    promotion: "Promoción",
     current: "Tu tarifa",
     second_home: "Segunda vivienda",
     seasonal: "De temporada",
@@ -36,6 +59,12 @@ export const compare = {
   },
   split: { fixed: "Fijo", energy: "Energía", surplus: "Excedentes" },
   reasons: {
+    market_price:
+      "A precio de mercado, tu energía habría costado un {{percent}} menos que con una oferta típica.",
+    special_hours:
+      "Las horas baratas de la mejor oferta encajan con las tuyas: tu energía cuesta un {{percent}} menos que con una oferta típica.",
+    low_gas_price:
+      "El gas que gastas es el {{percent}} de tu factura: te conviene un precio bajo por kWh.",
     off_peak_use:
       "El {{percent}} de tu consumo cae en horas valle: te conviene una tarifa por periodos.",
     daytime_use:
@@ -51,6 +80,18 @@ export const compare = {
       "Ninguna oferta del catálogo admite este suministro. Revisa sus datos o vuelve más adelante.",
   },
   missing: {
+    annual_gas_kwh: {
+      title: "Falta tu consumo anual de gas",
+      message:
+        "El gas cambia mucho entre invierno y verano, así que necesitamos los kWh de un año entero.",
+      action: "Indicar mi consumo",
+    },
+    market_prices: {
+      title: "Aún no podemos calcular tu tarifa",
+      message:
+        "Nos faltan precios horarios del mercado. Mientras llegan, puedes escribir los precios medios de tu factura.",
+      action: "Escribir mis precios",
+    },
     consumption: {
       title: "Falta tu consumo para comparar",
       message:
@@ -76,6 +117,8 @@ export const compare = {
     },
   },
   errors: {
+    market_prices_missing:
+      "Falta más del 10\u00a0% de los precios horarios del mercado, y no queremos darte una cifra errónea.",
     consumption_missing: "Falta consumo para calcularlo.",
     rate_missing:
       "Nos falta un valor regulado y no queremos darte una cifra errónea. Inténtalo más tarde.",

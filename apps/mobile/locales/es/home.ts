@@ -9,7 +9,7 @@ export const home = {
   saving: "Puedes ahorrar",
   alreadyBest: "Ya es la mejor",
   welcome: {
-    title: "¿Pagas de más por la luz?",
+    title: "¿Pagas de más por la luz o el gas?",
     message: "Compruébalo con tu consumo real.",
     addFirst: "Añade tu primer suministro",
   },

@@ -3,8 +3,37 @@ export const supply = {
   add: "Nuevo suministro",
   edit: "Editar suministro",
   saved: "Cambios guardados.",
-  kinds: { electricity: "Luz" },
+
+  gas: {
+    annualKwh: "Consumo de un año (kWh)",
+    annualKwhHint:
+      "Suele salir en tu factura. No multipliques una de invierno. Déjalo vacío si no lo sabes.",
+    fixedDaily: "Término fijo (€/día)",
+    fixedDailyHint: "Si tu factura lo da por mes, usa el campo siguiente.",
+    fixedMonthly: "Término fijo o servicios (€/mes)",
+  },
+  socialDiscount: {
+    question: "¿Tienes el bono social?",
+    categories: {
+      none: "No",
+      vulnerable: "Vulnerable",
+      severely_vulnerable: "Vulnerable severo",
+    },
+    limit: "kWh al año con descuento",
+    households: {
+      "1587": "Una o dos personas.",
+      "2222": "Tres personas, dos si una es menor, o pensión mínima.",
+      "2698": "Cuatro personas, o tres si dos son menores.",
+      "4761":
+        "Cinco o más personas, cuatro si tres son menores, o familia numerosa.",
+    },
+  },
+  kinds: {
+    gas: "Gas",
+    electricity: "Luz",
+  },
   form: {
+    kind: "Tipo de suministro",
     alias: "Nombre",
     aliasPlaceholder: "Casa",
     cupsHint:
@@ -19,7 +48,8 @@ export const supply = {
   },
   power: {
     title: "Potencia contratada",
-    description: "Sale en tu factura. Lo habitual es entre 3,45 y 5,75 kW.",
+    description:
+      "Sale en tu factura. Lo habitual es entre 3,45 y 5,75\u00a0kW.",
     p1: "Punta, P1 (kW)",
     p1Hint: "Días laborables de 8 a 24 h.",
     p2: "Valle, P2 (kW)",
@@ -56,6 +86,7 @@ export const supply = {
       "Vuelve atrás y copia los precios de tu factura en «Mis precios».",
   },
   prices: {
+    hasVirtualBattery: "Tengo batería virtual",
     hasPeriods: "El precio cambia según la hora",
     energy: "Energía (€/kWh)",
     energyP1: "Energía punta, P1 (€/kWh)",
@@ -79,6 +110,7 @@ export const supply = {
     done: "Suministro eliminado.",
   },
   errors: {
+    gas_zone_unsupported: "Solo comparamos gas en la península y Baleares.",
     cups_invalid:
       "Las letras de control no coinciden. Revisa el CUPS en tu factura.",
     cups_duplicate: "Ya tienes un suministro con este CUPS.",

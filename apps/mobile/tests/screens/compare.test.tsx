@@ -74,3 +74,33 @@ test("a filter hides the offers of other types", async () => {
 
   expect(screen.queryByText("Tres Periodos")).toBeNull();
 });
+
+test("the whole euros of the saving are the difference between the costs shown", async () => {
+  await openCompare({
+    results: [buildOffer({ annual_eur: 958.8, saving_eur: 238.6 })],
+  });
+
+  expect(await screen.findByText("Ahorras 238 €")).toBeOnTheScreen();
+});
+
+test("an hourly-priced offer shows its cost at the recent market level", async () => {
+  await openCompare({
+    results: [buildOffer({ type: "indexed", recent_annual_eur: 990 })],
+  });
+
+  expect(
+    await screen.findByRole("button", { name: /Tres Periodos/ }),
+  ).toHaveTextContent(/últimos 90 días, costaría 990/);
+});
+
+test("offers without market prices are listed with the reason", async () => {
+  await openCompare({
+    unpriced_offers: [
+      { tariff_id: "pvpc", name: "PVPC", supplier: "Mercado regulado" },
+    ],
+  });
+
+  expect(
+    await screen.findByText(/precios horarios del mercado/),
+  ).toBeOnTheScreen();
+});

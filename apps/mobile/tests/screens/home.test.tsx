@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { createErrorResponse } from "@/dev/in-memory-api";
 import { pressControl, renderApp } from "@/tests/support/render-app";
 
-const EMPTY_SUMMARY = { total_saving_eur: 0, supplies: [] };
+const EMPTY_SUMMARY = { supplies: [] };
 
 test("an empty account is invited to add its first supply", async () => {
   await renderApp({ routes: { "GET /summary": EMPTY_SUMMARY } });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/in-memory-api";
-import { buildSupply } from "@/tests/support/factories";
+import { buildSupply, buildTariff } from "@/tests/support/factories";
 import { fillField, pressControl, renderApp } from "@/tests/support/render-app";
 
 async function fillNewSupply(routes = {}) {
@@ -97,4 +97,31 @@ test("a supply is deleted after confirmation", async () => {
 
   await screen.findByText("Suministro eliminado.");
   expect(api.listRequests("DELETE /supplies/{supply_id}")).toHaveLength(1);
+});
+
+test("a gas supply is saved with its annual consumption", async () => {
+  const { api } = await fillNewSupply();
+  await pressControl("Gas", "radio");
+  await fillField("Consumo de un año (kWh)", "7.400");
+  await pressControl("No la sé", "radio");
+
+  expect(await saveSupply(api)).toMatchObject({
+    kind: "gas",
+    annual_gas_kwh: 7400,
+  });
+});
+
+test("a PVPC user is asked about the social discount", async () => {
+  const { api } = await fillNewSupply({
+    "GET /tariffs": [buildTariff({ name: "PVPC", type: "regulated" })],
+  });
+  await pressControl("Buscar mi tarifa");
+  await pressControl(/PVPC/);
+  await pressControl("Vulnerable", "radio");
+  await pressControl("2222", "radio");
+
+  expect(await saveSupply(api)).toMatchObject({
+    social_discount: "vulnerable",
+    social_discount_limit_kwh: 2222,
+  });
 });

@@ -16,6 +16,15 @@ export const WINDOW = {
   is_partial: false,
 };
 
+export const TERMS = {
+  intro_price: null,
+  special_price: null,
+  minimum_term_months: 0,
+  new_customers_only: false,
+  surcharge_price: 0,
+  virtual_battery_percent: 0,
+};
+
 export function buildTariff(overrides = {}) {
   return {
     id: "tariff-1",
@@ -42,6 +51,9 @@ export function buildSupply(overrides = {}) {
     postcode: "28001",
     power_p1_kw: 4.6,
     power_p2_kw: 4.6,
+    annual_gas_kwh: null,
+    social_discount: "",
+    social_discount_limit_kwh: 1587,
     seasonal: false,
     second_home: false,
     has_solar: false,
@@ -58,6 +70,8 @@ export function buildSupplySummary(overrides = {}) {
     supply_id: "supply-1",
     alias: "Casa",
     kind: "electricity",
+    postcode: "28001",
+    current_annual_eur: 912,
     tariff_name: "Precio Único",
     missing_data: null,
     last_month: "2026-12-01",
@@ -76,6 +90,8 @@ export function buildOffer(overrides = {}) {
     type: "tou",
     annual_eur: 740,
     saving_eur: 172,
+    recent_annual_eur: null,
+    recent_saving_eur: null,
     fixed_eur: 265,
     energy_eur: 475,
     surplus_eur: 0,
@@ -95,6 +111,8 @@ export function buildComparison(overrides = {}) {
     last_month: null,
     reason: { code: "off_peak_use", percent: 52 },
     rates_expired_on: null,
+    gas_year: null,
+    unpriced_offers: [],
     results: [buildOffer()],
     ...overrides,
   };
@@ -103,7 +121,10 @@ export function buildComparison(overrides = {}) {
 export function buildBreakdown(overrides = {}) {
   return {
     offer: buildOffer(),
-    window: WINDOW,
+    covered_days: 365,
+    terms: TERMS,
+    promotions: [],
+    rates_expired_on: null,
     window_eur: 740,
     lines: [
       {

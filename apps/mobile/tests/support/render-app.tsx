@@ -17,7 +17,8 @@ import {
 
 const DEFAULT_ROUTES = {
   "GET /account": ACCOUNT,
-  "GET /summary": { total_saving_eur: 172, supplies: [buildSupplySummary()] },
+  "GET /summary": { supplies: [buildSupplySummary()] },
+  "GET /market-prices": [],
   "GET /tariffs": [
     buildTariff(),
     buildTariff({

@@ -12,6 +12,10 @@ const PREDICATES = {
   all: () => true,
   fixed: offer => offer.type === "fixed",
   tou: offer => offer.type === "tou",
+  advanced: offer => offer.type === "advanced",
+  indexed: offer => offer.type === "indexed",
+  regulated: offer => offer.type === "regulated",
+  promotion: offer => offer.badges.includes("promotion"),
   surplus: offer => offer.surplus_eur > 0,
   special: offer => offer.badges.some(badge => SPECIAL_BADGES.includes(badge)),
 } satisfies Record<string, (offer: Offer) => boolean>;

@@ -20,7 +20,10 @@ export function MissingDataPrompt({ missingData }: MissingDataPromptProps) {
     if (missingData === "consumption" || missingData === "export_readings") {
       navigation.navigate("ConsumptionImport", { supplyId });
     } else {
-      navigation.navigate("EditSupply", { supplyId, isTariffOnly: true });
+      navigation.navigate("EditSupply", {
+        supplyId,
+        isTariffOnly: missingData !== "annual_gas_kwh",
+      });
     }
   }
 

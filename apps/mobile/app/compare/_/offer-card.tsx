@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { OfferBadges } from "@/components/offers/offer-badges";
+import { RecentLevelNote } from "@/components/offers/recent-level-note";
 import { SavingLabel } from "@/components/offers/saving-label";
 import { SupplierLogo } from "@/components/supplier-logo";
 import { Card } from "@/components/ui/card";
@@ -59,13 +60,14 @@ export function OfferCard({ offer, rank }: OfferCardProps) {
               {formatter.formatEuros(offer.annual_eur)}
               <Text variant="caption">{t("common.perYearShort")}</Text>
             </Text>
-            <SavingLabel savingEur={offer.saving_eur} />
+            <SavingLabel offer={offer} />
           </View>
         }
       />
       <CostSplit offer={offer}>
         <OfferBadges offer={offer} />
       </CostSplit>
+      <RecentLevelNote offer={offer} />
     </Card>
   );
 }

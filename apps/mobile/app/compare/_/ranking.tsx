@@ -5,7 +5,9 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/empty-state";
 import { ListContent } from "@/components/screen/list-content";
 import { ChipGroup } from "@/components/ui/chip-group";
+import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
+import { useSupply } from "@/lib/supply";
 
 import { type Filter, filterOffers, listFiltersWithResults } from "./filters";
 import { MissingDataPrompt } from "./missing-data-prompt";
@@ -17,6 +19,7 @@ type RankingProps = { comparison: Schemas["ComparisonResult"] };
 
 export function Ranking({ comparison }: RankingProps) {
   const { t } = useTranslation();
+  const supply = useSupply();
   const [selectedFilter, setSelectedFilter] = useState<Filter>("all");
   const filters = listFiltersWithResults(comparison.results);
   const filter = filters.includes(selectedFilter) ? selectedFilter : "all";
@@ -34,6 +37,12 @@ export function Ranking({ comparison }: RankingProps) {
             <VerdictCard comparison={comparison} bestOffer={bestOffer} />
             {comparison.missing_data && (
               <MissingDataPrompt missingData={comparison.missing_data} />
+            )}
+            {supply.social_discount !== "" && (
+              <Notice
+                tone="warning"
+                message={t("compare.socialDiscountWarning")}
+              />
             )}
             <ChipGroup
               label={t("compare.filterLabel")}

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { RecentLevelNote } from "@/components/offers/recent-level-note";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { MainFigure } from "@/components/ui/main-figure";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-import { isSaving } from "@/lib/savings";
+import { roundSaving } from "@/lib/savings";
 
 type VerdictCardProps = {
   comparison: Schemas["ComparisonResult"];
@@ -19,10 +20,11 @@ export function VerdictCard({ comparison, bestOffer }: VerdictCardProps) {
   const formatter = useFormatter();
   const {
     current_annual_eur: currentEur,
-    best_saving_eur: savingEur,
+    gas_year: gasYear,
     reason,
     window,
   } = comparison;
+  const savingEur = roundSaving(comparison.best_saving_eur, currentEur);
 
   function getVerdict(): {
     label: string;
@@ -34,14 +36,14 @@ export function VerdictCard({ comparison, bestOffer }: VerdictCardProps) {
       t(`compare.reasons.${reason.code}`, {
         percent: formatter.formatPercent(reason.percent),
       });
-    if (currentEur === null || savingEur === null) {
+    if (currentEur === null) {
       return {
         label: t("compare.bestCost"),
         amountEur: bestOffer.annual_eur,
         explanation,
       };
     }
-    if (isSaving(savingEur)) {
+    if (savingEur > 0) {
       return {
         label: t("compare.saving", {
           current: formatter.formatEuros(currentEur),
@@ -67,6 +69,15 @@ export function VerdictCard({ comparison, bestOffer }: VerdictCardProps) {
       />
       {verdict.explanation && (
         <Text className="text-brand-foreground">{verdict.explanation}</Text>
+      )}
+      <RecentLevelNote offer={bestOffer} />
+      {gasYear && (
+        <Text variant="caption" className="text-brand-muted">
+          {t("compare.gasBasis", {
+            consumption: formatter.formatQuantity(gasYear.annual_kwh, "kWh"),
+            band: gasYear.gas_toll_band.replace("rl", "RL."),
+          })}
+        </Text>
       )}
       {window && (
         <Text variant="caption" className="text-brand-muted">

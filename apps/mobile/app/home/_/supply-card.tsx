@@ -10,7 +10,7 @@ import { Notice } from "@/components/ui/notice";
 import { StatTile } from "@/components/ui/stat-tile";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-import { isSaving } from "@/lib/savings";
+import { roundSaving } from "@/lib/savings";
 
 type SupplyCardProps = { supply: Schemas["SupplySummary"] };
 
@@ -22,6 +22,10 @@ export function SupplyCard({ supply }: SupplyCardProps) {
     supply.tariff_name === null
       ? t("home.tariffUnknown")
       : supply.tariff_name || t("home.typedPrices");
+  const savingEur = roundSaving(
+    supply.best_saving_eur,
+    supply.current_annual_eur,
+  );
   return (
     <Card
       onPress={() =>
@@ -29,7 +33,7 @@ export function SupplyCard({ supply }: SupplyCardProps) {
       }
     >
       <ListItem
-        leading={<IconDisc name="flash" />}
+        leading={<IconDisc name={supply.kind === "gas" ? "flame" : "flash"} />}
         title={supply.alias}
         description={`${t(`supply.kinds.${supply.kind}`)} · ${tariffName}`}
         trailing={<Icon name="chevron-forward" color="muted-foreground" />}
@@ -50,11 +54,11 @@ export function SupplyCard({ supply }: SupplyCardProps) {
               value={formatter.formatEuros(supply.last_month_eur, 2)}
             />
           )}
-          {isSaving(supply.best_saving_eur) ? (
+          {savingEur > 0 ? (
             <StatTile
               isSaving
               label={t("home.saving")}
-              value={`${formatter.formatEuros(supply.best_saving_eur)}${t("common.perYearShort")}`}
+              value={`${formatter.formatEuros(savingEur)}${t("common.perYearShort")}`}
             />
           ) : (
             <StatTile

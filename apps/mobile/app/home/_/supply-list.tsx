@@ -8,23 +8,28 @@ import { MainFigure } from "@/components/ui/main-figure";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-import { isSaving } from "@/lib/savings";
+import { roundSaving } from "@/lib/savings";
 
 import { SupplyCard } from "./supply-card";
 
-type SupplyListProps = { summary: Schemas["HomeSummary"] };
+type SupplyListProps = { supplies: Schemas["SupplySummary"][] };
 
-export function SupplyList({ summary }: SupplyListProps) {
+export function SupplyList({ supplies }: SupplyListProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const totalSavingEur = supplies
+    .map(supply =>
+      roundSaving(supply.best_saving_eur, supply.current_annual_eur),
+    )
+    .reduce((total, savingEur) => total + Math.max(savingEur, 0), 0);
   return (
     <>
-      {isSaving(summary.total_saving_eur) && (
+      {totalSavingEur > 0 && (
         <Card variant="brand">
           <MainFigure
             label={t("home.totalSaving")}
-            value={formatter.formatEuros(summary.total_saving_eur)}
+            value={formatter.formatEuros(totalSavingEur)}
             unit={t("common.perYear")}
           />
         </Card>
@@ -41,7 +46,7 @@ export function SupplyList({ summary }: SupplyListProps) {
           onPress={() => navigation.navigate("AddSupply")}
         />
       </View>
-      {summary.supplies.map(supply => (
+      {supplies.map(supply => (
         <SupplyCard key={supply.supply_id} supply={supply} />
       ))}
     </>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { OfferBadges } from "@/components/offers/offer-badges";
+import { RecentLevelNote } from "@/components/offers/recent-level-note";
 import { SavingLabel } from "@/components/offers/saving-label";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
@@ -22,10 +23,11 @@ export function CostCard({ breakdown: { offer, months } }: CostCardProps) {
           {formatter.formatEuros(offer.annual_eur)}
           <Text> {t("common.perYear")}</Text>
         </Text>
-        <SavingLabel savingEur={offer.saving_eur} />
+        <SavingLabel offer={offer} />
       </View>
       <OfferBadges offer={offer} />
-      <MonthChart months={months} />
+      <RecentLevelNote offer={offer} />
+      {months.length > 0 && <MonthChart months={months} />}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ type FormulaSectionProps = { breakdown: Schemas["OfferBreakdown"] };
 export function FormulaSection({ breakdown }: FormulaSectionProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const coveredDays = breakdown.window.covered_days;
+  const coveredDays = breakdown.covered_days;
   const days = formatter.formatQuantity(coveredDays, t("offer.days"), 2);
   const isScaled = breakdown.window_eur !== breakdown.offer.annual_eur;
 
@@ -32,7 +32,12 @@ export function FormulaSection({ breakdown }: FormulaSectionProps) {
   }
 
   return (
-    <Section title={t("offer.formula")} description={t("offer.formulaHint")}>
+    <Section
+      title={t("offer.formula")}
+      description={
+        breakdown.months.length > 0 ? t("offer.formulaHint") : undefined
+      }
+    >
       {breakdown.lines.map(line => (
         <AmountRow
           key={`${line.code}-${line.unit_price}`}

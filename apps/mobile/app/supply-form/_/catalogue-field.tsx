@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useController, useFormContext } from "react-hook-form";
+import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -13,6 +13,7 @@ export function CatalogueField() {
   const { t } = useTranslation();
   const { control } = useFormContext<SupplyFormValues>();
   const { field, fieldState } = useController({ control, name: "tariff" });
+  const kind = useWatch({ control, name: "kind" });
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -28,6 +29,7 @@ export function CatalogueField() {
       )}
       {isPicking && (
         <TariffPicker
+          kind={kind}
           onSelect={tariff => {
             field.onChange(tariff);
             setIsPicking(false);

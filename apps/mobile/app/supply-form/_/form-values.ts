@@ -1,15 +1,20 @@
 import type { Schemas } from "@/lib/api/types";
-import { normalizeCups } from "@/lib/cups";
-import { parseDecimal, parseOptionalDecimal } from "@/lib/decimal";
 import type { Formatter } from "@/lib/format";
 
 // Fields carry the API's names, so that its validation errors map onto them.
 export const EMPTY_VALUES = {
+  kind: "electricity" as Schemas["Supply"]["kind"],
   alias: "",
   cups: "",
   postcode: "",
   power_p1_kw: "",
   power_p2_kw: "",
+  annual_gas_kwh: "",
+  social_discount: "none" as
+    | Exclude<Schemas["Supply"]["social_discount"], "">
+    | "none",
+  social_discount_limit_kwh:
+    "1587" as `${Schemas["Supply"]["social_discount_limit_kwh"]}`,
   seasonal: false,
   second_home: false,
   has_solar: false,
@@ -28,6 +33,8 @@ export const EMPTY_VALUES = {
   energy_discount_percent: "",
   surplus_price: "",
   fixed_monthly_eur: "",
+  fixed_daily_eur: "",
+  hasVirtualBattery: false,
 };
 
 export type SupplyFormValues = typeof EMPTY_VALUES;
@@ -38,11 +45,15 @@ export function buildFormValues(
 ): SupplyFormValues {
   const values: SupplyFormValues = {
     ...EMPTY_VALUES,
+    kind: supply.kind,
     alias: supply.alias,
     cups: supply.cups,
     postcode: supply.postcode,
     power_p1_kw: formatter.formatInput(supply.power_p1_kw),
     power_p2_kw: formatter.formatInput(supply.power_p2_kw),
+    annual_gas_kwh: formatter.formatInput(supply.annual_gas_kwh),
+    social_discount: supply.social_discount || "none",
+    social_discount_limit_kwh: `${supply.social_discount_limit_kwh}`,
     seasonal: supply.seasonal,
     second_home: supply.second_home,
     has_solar: supply.has_solar,
@@ -67,52 +78,7 @@ export function buildFormValues(
     ),
     surplus_price: formatter.formatInput(prices.surplus_price),
     fixed_monthly_eur: formatter.formatInput(prices.fixed_monthly_eur || null),
-  };
-}
-
-export function buildCreateBody(
-  values: SupplyFormValues,
-): Schemas["SupplyCreateRequest"] {
-  return { ...buildUpdateBody(values), cups: normalizeCups(values.cups) };
-}
-
-export function buildUpdateBody(
-  values: SupplyFormValues,
-): Omit<Schemas["SupplyCreateRequest"], "cups" | "kind"> {
-  return {
-    alias: values.alias,
-    postcode: values.postcode,
-    power_p1_kw: parseDecimal(values.power_p1_kw),
-    power_p2_kw:
-      parseOptionalDecimal(values.power_p2_kw) ??
-      parseDecimal(values.power_p1_kw),
-    seasonal: values.seasonal,
-    second_home: values.second_home,
-    has_solar: values.has_solar,
-    has_electric_vehicle: values.has_electric_vehicle,
-    current_tariff_id:
-      values.tariffSource === "catalogue" ? values.tariff?.id : null,
-    current_prices:
-      values.tariffSource === "typed" ? buildPrices(values) : null,
-  };
-}
-
-function buildPrices(values: SupplyFormValues): Schemas["TypedPricesRequest"] {
-  const priceP1 = parseDecimal(values.energy_price_p1);
-  return {
-    energy_price_p1: priceP1,
-    energy_price_p2: values.hasPeriodPrices
-      ? parseDecimal(values.energy_price_p2)
-      : priceP1,
-    energy_price_p3: values.hasPeriodPrices
-      ? parseDecimal(values.energy_price_p3)
-      : priceP1,
-    power_price_p1: parseDecimal(values.power_price_p1),
-    power_price_p2: parseDecimal(values.power_price_p2),
-    power_price_unit: values.power_price_unit,
-    energy_discount_percent:
-      parseOptionalDecimal(values.energy_discount_percent) ?? 0,
-    surplus_price: parseOptionalDecimal(values.surplus_price),
-    fixed_monthly_eur: parseOptionalDecimal(values.fixed_monthly_eur) ?? 0,
+    fixed_daily_eur: formatter.formatInput(prices.fixed_daily_eur || null),
+    hasVirtualBattery: Boolean(prices.virtual_battery_percent),
   };
 }

@@ -59,6 +59,11 @@ export function PriceFields() {
         label={t("supply.prices.surplus")}
         hint={t("supply.prices.surplusHint")}
       />
+      <SwitchField
+        control={control}
+        name="hasVirtualBattery"
+        label={t("supply.prices.hasVirtualBattery")}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { hasCupsCheckLetters, hasCupsFormat } from "@/lib/cups";
 import {
+  createAmountSchema,
   createDecimalSchema,
   createOptionalDecimalSchema,
 } from "@/lib/decimal";
@@ -14,9 +15,6 @@ function createVisibleFieldsSchema(
   values: SupplyFormValues,
   t: TFunction,
 ): z.ZodType {
-  const decimal = createDecimalSchema(t);
-  const optionalDecimal = createOptionalDecimalSchema(t);
-  const isTyped = values.tariffSource === "typed";
   return z.object({
     alias: z.string().trim().min(1, t("errors.required")),
     cups: z
@@ -29,25 +27,47 @@ function createVisibleFieldsSchema(
         /^(0[1-9]|[1-4]\d|5[0-2])\d{3}$/,
         t("supply.form.postcodeInvalid"),
       ),
-    power_p1_kw: decimal,
-    power_p2_kw: optionalDecimal,
+    ...(values.kind === "gas"
+      ? { annual_gas_kwh: createAmountSchema(t).or(z.literal("")) }
+      : {
+          power_p1_kw: createDecimalSchema(t),
+          power_p2_kw: createOptionalDecimalSchema(t),
+        }),
     ...(values.tariffSource === "catalogue" && {
       tariff: z.object({}, t("supply.tariff.required")),
     }),
-    ...(isTyped && {
-      energy_price_p1: decimal,
-      power_price_p1: decimal,
-      power_price_p2: decimal,
-      energy_discount_percent: optionalDecimal,
-      surplus_price: optionalDecimal,
-      fixed_monthly_eur: optionalDecimal,
-    }),
-    ...(isTyped &&
-      values.hasPeriodPrices && {
-        energy_price_p2: decimal,
-        energy_price_p3: decimal,
-      }),
+    ...(values.tariffSource === "typed" && createPricesShape(values, t)),
   });
+}
+
+function createPricesShape(
+  values: SupplyFormValues,
+  t: TFunction,
+): z.ZodRawShape {
+  const decimal = createDecimalSchema(t);
+  const optionalDecimal = createOptionalDecimalSchema(t);
+  const shape = {
+    energy_price_p1: decimal,
+    energy_discount_percent: optionalDecimal,
+    fixed_monthly_eur: optionalDecimal,
+  };
+  if (values.kind === "gas") {
+    return {
+      ...shape,
+      fixed_daily_eur:
+        values.fixed_monthly_eur === "" ? decimal : optionalDecimal,
+    };
+  }
+  return {
+    ...shape,
+    ...(values.hasPeriodPrices && {
+      energy_price_p2: decimal,
+      energy_price_p3: decimal,
+    }),
+    power_price_p1: decimal,
+    power_price_p2: decimal,
+    surplus_price: optionalDecimal,
+  };
 }
 
 export function createSupplySchema(

@@ -15,14 +15,17 @@ import { matchesSearch } from "@/lib/search";
 import { TariffRow } from "./tariff-row";
 
 type TariffPickerProps = {
+  kind: Schemas["Tariff"]["kind"];
   onSelect: (tariff: Schemas["Tariff"]) => void;
   onClose: () => void;
 };
 
-export function TariffPicker({ onSelect, onClose }: TariffPickerProps) {
+export function TariffPicker({ kind, onSelect, onClose }: TariffPickerProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const tariffsQuery = useApi().useQuery("get", "/tariffs");
+  const tariffsQuery = useApi().useQuery("get", "/tariffs", {
+    params: { query: { kind } },
+  });
   return (
     <Modal
       statusBarTranslucent

@@ -1,3 +1,5 @@
+import { useTranslation } from "react-i18next";
+
 import { SupplierLogo } from "@/components/supplier-logo";
 import { ListItem } from "@/components/ui/list-item";
 import type { Schemas } from "@/lib/api/types";
@@ -6,6 +8,7 @@ import { useFormatter } from "@/lib/format";
 type TariffRowProps = { tariff: Schemas["Tariff"] };
 
 export function TariffRow({ tariff }: TariffRowProps) {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   const prices =
     tariff.type === "fixed"
@@ -15,7 +18,11 @@ export function TariffRow({ tariff }: TariffRowProps) {
           tariff.energy_price_p2,
           tariff.energy_price_p3,
         ];
-  const priceText = `${prices.map(price => formatter.formatNumber(price, 6)).join(" · ")}\u00a0€/kWh`;
+  const hasPublishedPrices =
+    tariff.type === "indexed" || tariff.type === "regulated";
+  const priceText = hasPublishedPrices
+    ? t(`compare.types.${tariff.type}`)
+    : `${prices.map(price => formatter.formatNumber(price, 6)).join(" · ")}\u00a0€/kWh`;
   return (
     <ListItem
       leading={

@@ -7,12 +7,18 @@ import { Text } from "@/components/ui/text";
 
 import { CatalogueField } from "./catalogue-field";
 import type { SupplyFormValues } from "./form-values";
+import { GasPriceFields } from "./gas-price-fields";
 import { PriceFields } from "./price-fields";
+import { SocialDiscountFields } from "./social-discount-fields";
 
 export function TariffSection() {
   const { t } = useTranslation();
   const { control } = useFormContext<SupplyFormValues>();
-  const source = useWatch({ control, name: "tariffSource" });
+  const [kind, source, tariff] = useWatch({
+    control,
+    name: ["kind", "tariffSource", "tariff"],
+  });
+  const isPvpc = kind === "electricity" && tariff?.type === "regulated";
   return (
     <Card>
       <ChoiceField
@@ -23,7 +29,9 @@ export function TariffSection() {
       />
       <Text variant="caption">{t(`supply.tariff.hints.${source}`)}</Text>
       {source === "catalogue" && <CatalogueField />}
-      {source === "typed" && <PriceFields />}
+      {source === "catalogue" && isPvpc && <SocialDiscountFields />}
+      {source === "typed" &&
+        (kind === "gas" ? <GasPriceFields /> : <PriceFields />)}
     </Card>
   );
 }

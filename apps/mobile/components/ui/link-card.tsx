@@ -1,0 +1,24 @@
+import { Card } from "./card";
+import { Icon, type IconName } from "./icon";
+import { IconDisc } from "./icon-disc";
+import { ListItem } from "./list-item";
+
+type LinkCardProps = {
+  icon: IconName;
+  title: string;
+  description?: string;
+  onPress: () => void;
+};
+
+export function LinkCard({ icon, title, description, onPress }: LinkCardProps) {
+  return (
+    <Card onPress={onPress}>
+      <ListItem
+        leading={<IconDisc name={icon} />}
+        title={title}
+        description={description}
+        trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+      />
+    </Card>
+  );
+}
