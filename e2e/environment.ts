@@ -13,4 +13,5 @@ redisUrl.pathname = `/${Number(redisUrl.pathname.slice(1)) + 1}`;
 export const SERVER_ENV = {
   DATABASE_URL: databaseUrl.href,
   REDIS_URL: redisUrl.href,
+  DEV_API_URL: API_URL,
 };

@@ -37,6 +37,15 @@ export default defineConfig({
       timeout: 240_000,
     },
     {
+      name: "Worker",
+      cwd: "../apps/api",
+      command:
+        "poetry run celery --app dev.celery worker --concurrency 1 --loglevel warning",
+      wait: { stdout: /\[queues\]/ },
+      env: SERVER_ENV,
+      timeout: 240_000,
+    },
+    {
       name: "Preview",
       cwd: "../apps/mobile",
       command: `npx expo start dev --localhost --port ${PREVIEW_PORT}`,

@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGES = [
   "@shopify/flash-list",
   "d3-",
   "internmap",
+  "supercluster",
+  "kdbush",
 ];
 
 function createProject(platform) {

@@ -13,6 +13,8 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 REDIS_URL = env.str("REDIS_URL")
+# Fernet keys of EncryptedTextField. The first encrypts, and any of them decrypts.
+ENCRYPTION_KEYS = env.list("ENCRYPTION_KEYS")
 
 INSTALLED_APPS = [
     "django.contrib.admin",
@@ -30,7 +32,16 @@ INSTALLED_APPS = [
     "tarifaro.tariffs",
     "tarifaro.supplies",
     "tarifaro.consumption",
+    "tarifaro.meters",
+    "tarifaro.bills",
     "tarifaro.comparisons",
+    "tarifaro.alerts",
+    "tarifaro.solar",
+    "tarifaro.stations",
+    "tarifaro.weather",
+    "tarifaro.academy",
+    "tarifaro.support",
+    "tarifaro.privacy",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -88,10 +99,30 @@ CACHES: dict[str, Any] = {
     },
 }
 DJANGO_REDIS_LOG_IGNORED_EXCEPTIONS = True
+CHANNEL_LAYERS: dict[str, Any] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # A receive blocks for 5 seconds, so socket_timeout must be longer.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 15}]
+        },
+    },
+}
 
 STATIC_URL = "static/"
 STATIC_ROOT: Path | None = BASE_DIR / "static"
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+# Files go to MEDIA_ROOT, or to an S3-compatible bucket if one is named.
+AWS_STORAGE_BUCKET_NAME = env.str("AWS_STORAGE_BUCKET_NAME", default="")
+AWS_S3_ENDPOINT_URL = env.str("AWS_S3_ENDPOINT_URL", default=None)
+STORAGES = {
+    "default": {
+        "BACKEND": "storages.backends.s3.S3Storage"
+        if AWS_STORAGE_BUCKET_NAME
+        else "django.core.files.storage.FileSystemStorage"
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
 
 vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
@@ -163,3 +194,15 @@ LOGGING = {
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"handlers": []}, "tarifaro": {"level": "INFO"}},
 }
+
+from config.wiring.academy import *  # noqa: E402, F403
+from config.wiring.alerts import *  # noqa: E402, F403
+from config.wiring.bills import *  # noqa: E402, F403
+from config.wiring.meters import *  # noqa: E402, F403
+from config.wiring.solar import *  # noqa: E402, F403
+from config.wiring.stations import *  # noqa: E402, F403
+
+for wiring_name in ["academy", "alerts", "bills", "meters", "solar", "stations"]:
+    wiring = __import__(f"config.wiring.{wiring_name}", fromlist=["_"])
+    CELERY_BEAT_SCHEDULE.update(wiring._BEAT_SCHEDULE)
+    REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"].update(wiring._THROTTLE_RATES)

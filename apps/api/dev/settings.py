@@ -2,7 +2,23 @@
 
 import os
 
+from dev.wiring import (
+    academy_environment,
+    alerts_environment,
+    bills_environment,
+    meters_environment,
+    solar_environment,
+    stations_environment,
+)
+
 ENVIRONMENT_DEFAULTS = {
+    **bills_environment.ENVIRONMENT_DEFAULTS,
+    **meters_environment.ENVIRONMENT_DEFAULTS,
+    **alerts_environment.ENVIRONMENT_DEFAULTS,
+    **solar_environment.ENVIRONMENT_DEFAULTS,
+    **stations_environment.ENVIRONMENT_DEFAULTS,
+    **academy_environment.ENVIRONMENT_DEFAULTS,
+    "ENCRYPTION_KEYS": "aW5zZWN1cmUta2V5LWZvci1kZXZlbG9wbWVudC0wMDA=",
     "SECRET_KEY": "insecure-key-for-development-only-0123456789",
     "ALLOWED_HOSTS": "*",
     "DATABASE_URL": "postgres://127.0.0.1:5432/tarifaro",

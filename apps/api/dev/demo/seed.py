@@ -6,6 +6,7 @@ from django.db import transaction
 
 from dev.demo.supplies import seed_supplies
 from dev.logins import DEMO_EMAIL
+from dev.wiring import academy, alerts, bills, meters, solar, stations
 from tarifaro.accounts.models import User
 from tarifaro.tariffs.models import Promotion, Supplier
 
@@ -26,3 +27,9 @@ def seed_database(now: datetime) -> None:
     )
     user = User.objects.create(email=DEMO_EMAIL)
     seed_supplies(user, now)
+    bills.seed_once(user, now)
+    meters.seed_once(user, now)
+    alerts.seed_once(user, now)
+    solar.seed_once(user, now)
+    stations.seed_once(user, now)
+    academy.seed_once(user, now)

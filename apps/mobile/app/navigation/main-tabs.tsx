@@ -3,6 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { AccountScreen } from "@/app/account";
 import { HomeScreen } from "@/app/home";
+import { LearnScreen } from "@/app/learn";
+import { MapScreen } from "@/app/map";
+import { SolarScreen } from "@/app/solar";
 import { TabBar } from "@/components/tab-bar/tab-bar";
 import type { TabIconName } from "@/components/tab-bar/tab-item";
 
@@ -11,6 +14,9 @@ import type { MainTabParams } from "./routes";
 const Tabs = createBottomTabNavigator<MainTabParams>();
 const ICONS: Record<keyof MainTabParams, TabIconName> = {
   Home: "home",
+  Solar: "sunny",
+  Map: "map",
+  Learn: "school",
   Account: "person",
 };
 
@@ -25,6 +31,21 @@ export function MainTabs() {
         name="Home"
         component={HomeScreen}
         options={{ title: t("home.tab") }}
+      />
+      <Tabs.Screen
+        name="Solar"
+        component={SolarScreen}
+        options={{ title: t("solar.tab") }}
+      />
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        options={{ title: t("map.tab") }}
+      />
+      <Tabs.Screen
+        name="Learn"
+        component={LearnScreen}
+        options={{ title: t("academy.tab") }}
       />
       <Tabs.Screen
         name="Account"

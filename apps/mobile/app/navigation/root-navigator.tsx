@@ -14,6 +14,21 @@ import { useColors } from "@/lib/theme/use-colors";
 
 import { MainTabs } from "./main-tabs";
 import type { RootStackParams } from "./routes";
+import { academyScreens } from "./wiring/academy";
+import { alertsScreens } from "./wiring/alerts";
+import { billsScreens } from "./wiring/bills";
+import { metersScreens } from "./wiring/meters";
+import { solarScreens } from "./wiring/solar";
+import { stationsScreens } from "./wiring/stations";
+
+const FEATURE_SCREENS = {
+  ...billsScreens,
+  ...metersScreens,
+  ...alertsScreens,
+  ...solarScreens,
+  ...stationsScreens,
+  ...academyScreens,
+};
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -44,6 +59,13 @@ export function RootNavigator() {
               name="SocialDiscount"
               component={SocialDiscountScreen}
             />
+            {Object.entries(FEATURE_SCREENS).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name as never}
+                component={component as never}
+              />
+            ))}
           </>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -20,7 +20,6 @@ export function TabBar({
   icons,
 }: TabBarProps) {
   const setHeight = use(BottomTabBarHeightCallbackContext);
-  if (state.routes.length < 2) return null;
 
   function selectTab(routeName: string): void {
     selectionAsync();

@@ -14,6 +14,12 @@ import {
   buildTariff,
   TOKENS,
 } from "./factories";
+import { academyRoutes, createAcademyServices } from "./wiring/academy";
+import { alertsRoutes, createAlertsServices } from "./wiring/alerts";
+import { billsRoutes, createBillsServices } from "./wiring/bills";
+import { createMetersServices, metersRoutes } from "./wiring/meters";
+import { createSolarServices, solarRoutes } from "./wiring/solar";
+import { createStationsServices, stationsRoutes } from "./wiring/stations";
 
 const DEFAULT_ROUTES = {
   "GET /account": ACCOUNT,
@@ -30,6 +36,12 @@ const DEFAULT_ROUTES = {
   "GET /supplies/{supply_id}": buildSupply(),
   "POST /comparisons": buildComparison(),
   "GET /supplies/{supply_id}/offers/{tariff_id}": buildBreakdown(),
+  ...billsRoutes,
+  ...metersRoutes,
+  ...alertsRoutes,
+  ...solarRoutes,
+  ...stationsRoutes,
+  ...academyRoutes,
 };
 
 /** Renders the whole app on an in-memory API. `routes` and `services` override the defaults. */
@@ -57,6 +69,12 @@ export async function renderApp({
         fetch: api.fetch,
         secureStorage: fakeSecureStorage,
         connectivity,
+        ...createBillsServices(),
+        ...createMetersServices(),
+        ...createAlertsServices(),
+        ...createSolarServices(),
+        ...createStationsServices(),
+        ...createAcademyServices(),
         ...services,
       }}
     />,

@@ -11,6 +11,7 @@ from psycopg import sql
 
 from dev.demo.market_prices import seed_market_prices
 from dev.demo.seed import seed_database
+from dev.wiring import academy, alerts, bills, meters, solar, stations
 from tarifaro.tariffs.models import RegulatedRate
 
 
@@ -27,6 +28,12 @@ class Command(BaseCommand):
         if not RegulatedRate.objects.exists():
             seed_database(timezone.now())
         seed_market_prices(timezone.now())
+        bills.seed_on_start(timezone.now())
+        meters.seed_on_start(timezone.now())
+        alerts.seed_on_start(timezone.now())
+        solar.seed_on_start(timezone.now())
+        stations.seed_on_start(timezone.now())
+        academy.seed_on_start(timezone.now())
 
 
 def check_redis() -> None:

@@ -1,0 +1,1 @@
+ENVIRONMENT_DEFAULTS: dict[str, str] = {}

@@ -1,0 +1,4 @@
+export type AcademyParams = Record<never, never>;
+
+/** Route name to screen component. */
+export const academyScreens = {};

@@ -1,0 +1,4 @@
+export type BillsParams = Record<never, never>;
+
+/** Route name to screen component. */
+export const billsScreens = {};

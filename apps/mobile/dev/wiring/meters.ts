@@ -1,0 +1,5 @@
+import type { MetersServices } from "@/lib/wiring/meters";
+
+export function createMetersServices(_apiUrl: string): MetersServices {
+  return {};
+}

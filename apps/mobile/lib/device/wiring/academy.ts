@@ -1,0 +1,5 @@
+import type { AcademyServices } from "@/lib/wiring/academy";
+
+export function createAcademyServices(_apiUrl: string): AcademyServices {
+  return {};
+}

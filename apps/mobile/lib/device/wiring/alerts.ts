@@ -1,0 +1,5 @@
+import type { AlertsServices } from "@/lib/wiring/alerts";
+
+export function createAlertsServices(_apiUrl: string): AlertsServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type AcademyServices = Record<never, never>;

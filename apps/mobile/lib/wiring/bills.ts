@@ -1,0 +1,1 @@
+export type BillsServices = Record<never, never>;

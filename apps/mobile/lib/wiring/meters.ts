@@ -1,0 +1,1 @@
+export type MetersServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SolarServices = Record<never, never>;

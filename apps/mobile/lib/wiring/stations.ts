@@ -1,0 +1,1 @@
+export type StationsServices = Record<never, never>;

@@ -1,0 +1,7 @@
+/** Routes that every renderApp call answers. */
+export const metersRoutes = {};
+
+/** Services that every renderApp call gets. */
+export function createMetersServices() {
+  return {};
+}
