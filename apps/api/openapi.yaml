@@ -195,6 +195,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Report the state of each dependency; 503 if PostgreSQL or Redis
+        is unreachable.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /logos/{file_name}:
     get:
       operationId: logos_retrieve
@@ -751,6 +777,19 @@ components:
       required:
       - annual_kwh
       - gas_toll_band
+    Health:
+      type: object
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+        scheduler:
+          type: boolean
+      required:
+      - database
+      - redis
+      - scheduler
     HomeSummary:
       type: object
       properties:

@@ -9,11 +9,12 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 http_application = get_asgi_application()
 
 from tarifaro.alerts import routing as alerts  # noqa: E402
+from tarifaro.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from tarifaro.solar import routing as solar  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": http_application,
+        "http": BodyLimitMiddleware(http_application),
         "websocket": URLRouter([*alerts.websocket_urlpatterns, *solar.websocket_urlpatterns]),
     }
 )

@@ -136,7 +136,7 @@ OMIE_URL = env.str("OMIE_URL", default="")
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tarifaro.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["tarifaro.core.parsers.OrjsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["tarifaro.core.renderers.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.ScopedRateThrottle"],
@@ -175,6 +175,11 @@ CELERY_BEAT_SCHEDULE = {
     "download-recent-prices": {
         "task": "tarifaro.tariffs.tasks.download_recent_prices",
         "schedule": crontab(hour="6,14,20,22", minute=40),
+    },
+    "record-heartbeat": {
+        "task": "tarifaro.core.tasks.record_heartbeat",
+        "schedule": crontab(),
+        "options": {"expires": 60},
     },
     "delete-expired-responses": {
         "task": "tarifaro.core.tasks.delete_expired_responses",

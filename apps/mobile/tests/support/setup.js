@@ -25,6 +25,11 @@ jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: require("node:crypto").randomUUID,
 }));
+// An icon would otherwise load its font and update after the test's act() scope.
+jest.mock("expo-font", () => ({
+  isLoaded: () => true,
+  loadAsync: async () => {},
+}));
 // FlashList measures its items natively.
 jest.mock("@shopify/flash-list", () => ({
   FlashList: require("react-native").FlatList,
