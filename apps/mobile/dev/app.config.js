@@ -1,7 +1,7 @@
-const { expo } = require("../app.json");
+const config = require("../app.config.js");
 
 module.exports = {
-  ...expo,
+  ...config,
   icon: "../assets/icon.png",
-  platforms: [...expo.platforms, "web"],
+  platforms: [...config.platforms, "web"],
 };

@@ -28,6 +28,10 @@ export const lightColors = {
   "destructive-surface": "#FCE4DF",
   warning: "#6E4A00",
   "warning-surface": "#FDEECB",
+  "map-water": "#B9D9DE",
+  "map-land": "#FAFCFB",
+  "map-foreign-land": "#E3ECEC",
+  "map-municipality": "#D5E4E5",
 };
 
 export const darkColors: typeof lightColors = {
@@ -46,6 +50,10 @@ export const darkColors: typeof lightColors = {
   "destructive-surface": "#3F1D17",
   warning: "#F8D488",
   "warning-surface": "#382C10",
+  "map-water": "#050F12",
+  "map-land": "#173137",
+  "map-foreign-land": "#0F2226",
+  "map-municipality": "#26464D",
 };
 
 export type ColorToken = keyof typeof lightColors;

@@ -1,0 +1,79 @@
+// Spanish is the default of each permission text, and `locales` translates it.
+const { ios: permissionTexts } = require("./locales/native/es.json");
+
+const BRAND_COLOR = "#0B4F5C";
+
+module.exports = {
+  name: "Tarifaro",
+  slug: "tarifaro",
+  scheme: "tarifaro",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { es: "./locales/native/es.json", en: "./locales/native/en.json" },
+  ios: {
+    bundleIdentifier: "es.tarifaro.app",
+    usesAppleSignIn: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: "es.tarifaro.app",
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    "expo-apple-authentication",
+    "expo-background-task",
+    [
+      "expo-camera",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    "expo-font",
+    "expo-image",
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["es", "en"] }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-notifications", { color: BRAND_COLOR }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 200,
+        backgroundColor: BRAND_COLOR,
+      },
+    ],
+    "expo-status-bar",
+    "expo-web-browser",
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
