@@ -58,7 +58,10 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
-    ["expo-notifications", { color: BRAND_COLOR }],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: BRAND_COLOR },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",
