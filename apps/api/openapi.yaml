@@ -1369,6 +1369,28 @@ components:
           - $ref: '#/components/schemas/Tariff'
           readOnly: true
           nullable: true
+        meter_status:
+          enum:
+          - none
+          - pending
+          - linked
+          - error
+          type: string
+          x-spec-enum-id: b2663b1349136c6f
+          readOnly: true
+        last_sync_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
       required:
       - alias
       - annual_gas_kwh
@@ -1380,6 +1402,10 @@ components:
       - has_solar
       - id
       - kind
+      - last_sync_at
+      - latitude
+      - longitude
+      - meter_status
       - postcode
       - power_p1_kw
       - power_p2_kw

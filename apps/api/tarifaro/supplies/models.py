@@ -14,10 +14,19 @@ from tarifaro.supplies.cups import BASE_LENGTH
 from tarifaro.tariffs.models import EnergyKind, Tariff
 
 POSTCODE_PATTERN = r"^(0[1-9]|[1-4][0-9]|5[0-2])[0-9]{3}$"
+SPAIN_LATITUDE_RANGE = (27, 44)
+SPAIN_LONGITUDE_RANGE = (-19, 5)
 # The range of the 2.0TD access tariff.
 MIN_POWER_KW = Decimal("0.1")
 MAX_POWER_KW = Decimal(15)
 POWER_VALIDATORS = [MinValueValidator(MIN_POWER_KW), MaxValueValidator(MAX_POWER_KW)]
+
+
+class MeterStatus(models.TextChoices):
+    NONE = "none"
+    PENDING = "pending"
+    LINKED = "linked"
+    ERROR = "error"
 
 
 class Supply(UuidModel):
@@ -48,6 +57,9 @@ class Supply(UuidModel):
     social_discount_limit_kwh = models.PositiveSmallIntegerField(
         choices=[(limit, str(limit)) for limit in ANNUAL_LIMITS_KWH], default=ANNUAL_LIMITS_KWH[0]
     )
+    # Written only by the meters app.
+    meter_status = models.CharField(max_length=8, choices=MeterStatus, default=MeterStatus.NONE)
+    last_sync_at = models.DateTimeField(null=True)
     # A stored comparison older than this is recomputed.
     data_changed_at = models.DateTimeField()
     created_at = models.DateTimeField(auto_now_add=True)
@@ -78,3 +90,18 @@ class Supply(UuidModel):
     @property
     def zone(self) -> Zone:
         return get_zone(self.postcode)
+
+
+class Postcode(models.Model):
+    code = models.CharField(primary_key=True, max_length=5)
+    latitude = models.FloatField()
+    longitude = models.FloatField()
+
+    class Meta:
+        constraints = [
+            build_range_constraint("latitude", *SPAIN_LATITUDE_RANGE),
+            build_range_constraint("longitude", *SPAIN_LONGITUDE_RANGE),
+        ]
+
+    def __str__(self) -> str:
+        return self.code

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -6,6 +7,7 @@ from stdnum.es import cups as stdnum_cups
 
 from tarifaro.core.models import list_choices
 from tarifaro.pricing.social_discount import DiscountCategory
+from tarifaro.supplies.locations import locate_postcodes
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.serializers import TariffSerializer, TypedPricesSerializer
 from tarifaro.tariffs.typed_prices import get_typed_prices
@@ -32,10 +34,22 @@ class SupplySerializer(serializers.ModelSerializer):
     current_tariff = TariffSerializer(read_only=True, allow_null=True)
     current_prices = serializers.SerializerMethodField()
     social_discount = serializers.ChoiceField(list_choices(DiscountCategory), allow_blank=True)
+    latitude = serializers.SerializerMethodField()
+    longitude = serializers.SerializerMethodField()
 
     class Meta:
         model = Supply
-        fields = ["id", "kind", "cups", *EDITABLE_FIELDS, "current_tariff"]
+        fields = [
+            "id",
+            "kind",
+            "cups",
+            *EDITABLE_FIELDS,
+            "current_tariff",
+            "meter_status",
+            "last_sync_at",
+            "latitude",
+            "longitude",
+        ]
         read_only_fields = fields
 
     @extend_schema_field(TypedPricesSerializer(allow_null=True))
@@ -44,6 +58,22 @@ class SupplySerializer(serializers.ModelSerializer):
         if tariff is None or tariff.owner_id is None:
             return None
         return TypedPricesSerializer(get_typed_prices(tariff)).data
+
+    def get_latitude(self, supply: Supply) -> float:
+        return self.context["locations"][supply.postcode].latitude
+
+    def get_longitude(self, supply: Supply) -> float:
+        return self.context["locations"][supply.postcode].longitude
+
+
+def serialize_supplies(supplies: Collection[Supply]) -> list[Any]:
+    """Serialize `supplies`, locating all their postcodes with one query."""
+    context = {"locations": locate_postcodes([supply.postcode for supply in supplies])}
+    return list(SupplySerializer(supplies, many=True, context=context).data)
+
+
+def serialize_supply(supply: Supply) -> Any:
+    return serialize_supplies([supply])[0]
 
 
 class SupplyUpdateSerializer(serializers.ModelSerializer):

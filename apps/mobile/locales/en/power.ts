@@ -1,1 +1,4 @@
-export const power = { tab: "Power" };
+export const power = {
+  tab: "Power",
+  slider: { decrease: "Decrease: {{label}}", increase: "Increase: {{label}}" },
+};

@@ -1,1 +1,4 @@
-export const power = { tab: "Potencia" };
+export const power = {
+  tab: "Potencia",
+  slider: { decrease: "Bajar: {{label}}", increase: "Subir: {{label}}" },
+};

@@ -1,4 +1,4 @@
-export type MetersParams = Record<never, never>;
+export type MetersParams = { MeterLink: { supplyId: string } };
 
 /** Route name to screen component. */
 export const metersScreens = {};
