@@ -13,7 +13,7 @@ declare module "i18next" {
 
 export type Language = keyof typeof resources;
 
-const LANGUAGE_KEY = "language";
+export const LANGUAGE_KEY = "language";
 // A phone set to Catalan, Galician or Basque gets Spanish rather than English.
 const SPANISH_LANGUAGE_CODES = ["es", "ca", "gl", "eu"];
 

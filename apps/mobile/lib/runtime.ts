@@ -4,13 +4,15 @@ import { createContext, use, useSyncExternalStore } from "react";
 
 import { type ApiClient, createApiClient } from "@/lib/api/client";
 import type { paths } from "@/lib/api/schema";
-import { createQueryClient, persistOptions } from "@/lib/query-cache";
+import { IndexedSecureStorage } from "@/lib/indexed-secure-storage";
+import { createQueryClient } from "@/lib/query-cache";
 import type { Services } from "@/lib/services";
 import { Session } from "@/lib/session";
+import { clearUserData } from "@/lib/user-data";
 
 /** The long-lived objects that the app builds from its services. */
 export type Runtime = {
-  services: Services;
+  services: Services & { secureStorage: IndexedSecureStorage };
   session: Session;
   client: ApiClient;
   api: OpenapiQueryClient<paths>;
@@ -20,19 +22,22 @@ export type Runtime = {
 export function createRuntime(services: Services): Runtime {
   const session = new Session(services.secureStorage);
   const client = createApiClient(services, session);
-  const queryClient = createQueryClient();
-  session.addListener(() => {
-    if (session.isSignedIn()) return;
-    queryClient.clear();
-    persistOptions.persister.removeClient();
-  });
-  return {
-    services,
+  const secureStorage = new IndexedSecureStorage(services.secureStorage);
+  const runtime = {
+    services: { ...services, secureStorage },
     session,
     client,
     api: createQueryHooks(client),
-    queryClient,
+    queryClient: createQueryClient(),
   };
+  // This also runs on a signed-out start, which completes an interrupted attempt.
+  session.addListener(() => {
+    if (session.isSignedIn()) return;
+    clearUserData(runtime).catch(error =>
+      console.error("Clearing the user's data failed.", error),
+    );
+  });
+  return runtime;
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);
