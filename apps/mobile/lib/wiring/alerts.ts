@@ -1,1 +1,3 @@
-export type AlertsServices = Record<never, never>;
+import type { OpenSocket } from "@/lib/service-types/socket";
+
+export type AlertsServices = { openSocket: OpenSocket };
