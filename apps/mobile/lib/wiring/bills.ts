@@ -1,1 +1,3 @@
-export type BillsServices = Record<never, never>;
+import type { FileSharer, FileStore } from "@/lib/service-types/files";
+
+export type BillsServices = { fileStore: FileStore; fileSharer: FileSharer };

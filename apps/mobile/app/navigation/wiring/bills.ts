@@ -1,4 +1,4 @@
-export type BillsParams = Record<never, never>;
+export type BillsParams = { BillImport: { supplyId?: string } };
 
 /** Route name to screen component. */
 export const billsScreens = {};
