@@ -1,12 +1,14 @@
 // Spanish is the default of each permission text, and `locales` translates it.
 const { ios: permissionTexts } = require("./locales/native/es.json");
 
+const APPLICATION_ID = "es.tarifaro.app";
 const BRAND_COLOR = "#0B4F5C";
 
 module.exports = {
   name: "Tarifaro",
   slug: "tarifaro",
-  scheme: "tarifaro",
+  // Google redirects a native client to `<application id>:/oauthredirect`.
+  scheme: ["tarifaro", APPLICATION_ID],
   version: "1.0.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
@@ -14,12 +16,12 @@ module.exports = {
   icon: "./assets/icon.png",
   locales: { es: "./locales/native/es.json", en: "./locales/native/en.json" },
   ios: {
-    bundleIdentifier: "es.tarifaro.app",
+    bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
-    package: "es.tarifaro.app",
+    package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",

@@ -5,14 +5,24 @@ import { Text } from "./text";
 
 const surfaceStyles = cva("rounded-full px-2.5 py-0.5", {
   variants: {
-    tone: { neutral: "bg-secondary", warning: "bg-warning-surface" },
+    tone: {
+      neutral: "bg-secondary",
+      success: "bg-success-surface",
+      warning: "bg-warning-surface",
+    },
   },
 });
 const labelStyles = cva("", {
-  variants: { tone: { neutral: "text-primary", warning: "text-warning" } },
+  variants: {
+    tone: {
+      neutral: "text-primary",
+      success: "text-success",
+      warning: "text-warning",
+    },
+  },
 });
 
-type BadgeProps = { label: string; tone?: "neutral" | "warning" };
+type BadgeProps = { label: string; tone?: "neutral" | "success" | "warning" };
 
 export function Badge({ label, tone = "neutral" }: BadgeProps) {
   return (
