@@ -197,7 +197,12 @@ LOGGING = {
     "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": []}, "tarifaro": {"level": "INFO"}},
+    "loggers": {
+        "django": {"handlers": []},
+        "tarifaro": {"level": "INFO"},
+        # At INFO, httpx logs request URLs, whose query can hold an ID number or a token.
+        "httpx": {"level": "WARNING"},
+    },
 }
 
 from config.wiring.academy import *  # noqa: E402, F403
