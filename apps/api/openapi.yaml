@@ -47,6 +47,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /assistant:
+    get:
+      operationId: assistant_retrieve
+      description: Give the link that opens the chat assistant, or null if none is
+        configured.
+      tags:
+      - assistant
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/email-codes:
     post:
       operationId: auth_email_codes_create
@@ -139,6 +161,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /certificates/{certificate_id}/file:
+    get:
+      operationId: certificates_file_retrieve
+      parameters:
+      - in: path
+        name: certificate_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /comparisons:
     post:
       operationId: comparisons_create
@@ -195,6 +245,223 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /courses:
+    get:
+      operationId: courses_list
+      description: List the courses with their lessons and the user's progress.
+      parameters:
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
+          minLength: 1
+      tags:
+      - courses
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CourseDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /courses/{course_id}/attempts:
+    post:
+      operationId: courses_attempts_create
+      description: Grade the quiz and explain each wrong answer. The best score is
+        kept.
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuizAttemptRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuizResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /courses/{course_id}/certificate:
+    post:
+      operationId: courses_certificate_create
+      description: Store the PDF that the app printed for a passed course, replacing
+        any earlier one.
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CertificateUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /courses/{course_id}/questions:
+    get:
+      operationId: courses_questions_list
+      description: List the quiz's questions, without their answers.
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
+          minLength: 1
+      tags:
+      - courses
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/QuizQuestion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /faq:
+    get:
+      operationId: faq_list
+      description: List the best matches of `q` or, without it, every entry by category.
+      parameters:
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
+          minLength: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - faq
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FaqAnswer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /guides:
+    get:
+      operationId: guides_list
+      parameters:
+      - in: query
+        name: locale
+        schema:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
+          minLength: 1
+      tags:
+      - guides
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/GuideDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: health_retrieve
@@ -215,6 +482,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /lessons/{lesson_id}/completion:
+    put:
+      operationId: lessons_completion_update
+      parameters:
+      - in: path
+        name: lesson_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -540,6 +830,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /tickets:
+    get:
+      operationId: tickets_list
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SupportTicket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: tickets_create
+      description: Open a ticket and mail it to the support address.
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupportTicketRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportTicket'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
     Account:
@@ -599,6 +937,27 @@ components:
       - adult_count
       - annual_income_eur
       - minor_count
+    ArticleBlock:
+      type: object
+      properties:
+        kind:
+          enum:
+          - paragraph
+          - heading
+          - bullets
+          - steps
+          - tip
+          - example
+          - periods
+          type: string
+          x-spec-enum-id: 6706ee32d224c532
+        lines:
+          type: array
+          items:
+            type: string
+      required:
+      - kind
+      - lines
     Assessment:
       type: object
       properties:
@@ -639,6 +998,61 @@ components:
       - income_limit_eur
       - percent_valid_to
       - reason
+    AssistantLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - url
+    BestQuizResult:
+      type: object
+      properties:
+        score:
+          type: integer
+        scored_on:
+          type: string
+          format: date
+        is_passed:
+          type: boolean
+      required:
+      - is_passed
+      - score
+      - scored_on
+    CertificateDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        holder_name:
+          type: string
+        score:
+          type: integer
+      required:
+      - holder_name
+      - id
+      - score
+    CertificateUploadRequest:
+      type: object
+      properties:
+        holder_name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        score:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - holder_name
+      - score
     ComparisonRequest:
       type: object
       properties:
@@ -729,6 +1143,58 @@ components:
       required:
       - file
       - supply_id
+    CourseDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        summary:
+          type: string
+        icon:
+          enum:
+          - bulb
+          - flame
+          - home
+          - people
+          - pulse
+          - qr-code
+          - receipt
+          - shield-checkmark
+          - speedometer
+          - sunny
+          - swap-horizontal
+          - time
+          type: string
+          x-spec-enum-id: ce4d0a1a72ace34b
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonDetail'
+        question_count:
+          type: integer
+        passing_score:
+          type: integer
+        best_result:
+          allOf:
+          - $ref: '#/components/schemas/BestQuizResult'
+          nullable: true
+        certificate:
+          allOf:
+          - $ref: '#/components/schemas/CertificateDetail'
+          nullable: true
+      required:
+      - best_result
+      - certificate
+      - icon
+      - id
+      - lessons
+      - passing_score
+      - question_count
+      - summary
+      - title
     EmailCodeRequest:
       type: object
       properties:
@@ -761,6 +1227,56 @@ components:
       required:
       - code
       - email
+    FaqAnswer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - app
+          - tariffs
+          - bills
+          - power
+          - meter
+          - social_discount
+          - solar
+          - gas
+          - account
+          type: string
+          x-spec-enum-id: bfbf4e1892850664
+        question:
+          type: string
+        answer:
+          type: string
+        screen:
+          enum:
+          - account
+          - add_supply
+          - bill_import
+          - bills
+          - compare
+          - compare_gas
+          - consumption
+          - consumption_import
+          - map
+          - meter_link
+          - power
+          - prices
+          - social_discount
+          - solar
+          - weather
+          - null
+          type: string
+          x-spec-enum-id: a5f6708cdfbcb916
+          nullable: true
+      required:
+      - answer
+      - category
+      - id
+      - question
+      - screen
     GasYear:
       type: object
       properties:
@@ -777,6 +1293,65 @@ components:
       required:
       - annual_kwh
       - gas_toll_band
+    GuideDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        summary:
+          type: string
+        reading_minutes:
+          type: integer
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleBlock'
+        screen:
+          enum:
+          - account
+          - add_supply
+          - bill_import
+          - bills
+          - compare
+          - compare_gas
+          - consumption
+          - consumption_import
+          - map
+          - meter_link
+          - power
+          - prices
+          - social_discount
+          - solar
+          - weather
+          type: string
+          x-spec-enum-id: a5f6708cdfbcb916
+        icon:
+          enum:
+          - bulb
+          - flame
+          - home
+          - people
+          - pulse
+          - qr-code
+          - receipt
+          - shield-checkmark
+          - speedometer
+          - sunny
+          - swap-horizontal
+          - time
+          type: string
+          x-spec-enum-id: ce4d0a1a72ace34b
+      required:
+      - blocks
+      - icon
+      - id
+      - reading_minutes
+      - screen
+      - summary
+      - title
     Health:
       type: object
       properties:
@@ -857,6 +1432,51 @@ components:
       required:
       - month_count
       - second_year_eur
+    LessonDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        summary:
+          type: string
+        reading_minutes:
+          type: integer
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleBlock'
+        screen:
+          enum:
+          - account
+          - add_supply
+          - bill_import
+          - bills
+          - compare
+          - compare_gas
+          - consumption
+          - consumption_import
+          - map
+          - meter_link
+          - power
+          - prices
+          - social_discount
+          - solar
+          - weather
+          type: string
+          x-spec-enum-id: a5f6708cdfbcb916
+        is_completed:
+          type: boolean
+      required:
+      - blocks
+      - id
+      - is_completed
+      - reading_minutes
+      - screen
+      - summary
+      - title
     LineTotal:
       type: object
       properties:
@@ -1132,6 +1752,91 @@ components:
       - date
       - hours
       - mean_price
+    QuizAnswerRequest:
+      type: object
+      properties:
+        question_id:
+          type: string
+          format: uuid
+        option_index:
+          type: integer
+      required:
+      - option_index
+      - question_id
+    QuizAttemptRequest:
+      type: object
+      properties:
+        locale:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizAnswerRequest'
+          maxItems: 100
+      required:
+      - answers
+    QuizMistake:
+      type: object
+      properties:
+        question_id:
+          type: string
+          format: uuid
+        question:
+          type: string
+        chosen_option:
+          type: string
+        correct_option:
+          type: string
+        explanation:
+          type: string
+      required:
+      - chosen_option
+      - correct_option
+      - explanation
+      - question
+      - question_id
+    QuizQuestion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+      required:
+      - id
+      - options
+      - text
+    QuizResult:
+      type: object
+      properties:
+        score:
+          type: integer
+        is_passed:
+          type: boolean
+        correct_count:
+          type: integer
+        question_count:
+          type: integer
+        mistakes:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizMistake'
+      required:
+      - correct_count
+      - is_passed
+      - mistakes
+      - question_count
+      - score
     RankedOffer:
       type: object
       properties:
@@ -1547,6 +2252,62 @@ components:
       - postcode
       - supply_id
       - tariff_name
+    SupportTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        subject:
+          type: string
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+        status:
+          enum:
+          - open
+          - answered
+          - closed
+          type: string
+          x-spec-enum-id: 8e4ba1fb1e9671f4
+          readOnly: true
+        answer:
+          type: string
+          readOnly: true
+          description: Shown in the app. The first version saved is also emailed.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        answered_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - answer
+      - answered_at
+      - body
+      - created_at
+      - id
+      - status
+      - subject
+    SupportTicketRequest:
+      type: object
+      properties:
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - body
+      - subject
     Tariff:
       type: object
       properties:

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tarifaro.support import views
+from tarifaro.support.telegram import TelegramWebhookView
+
+urlpatterns = [
+    path("faq", views.FaqView.as_view()),
+    path("tickets", views.TicketListView.as_view()),
+    path("assistant", views.AssistantLinkView.as_view()),
+    path("assistant/webhook", TelegramWebhookView.as_view()),
+]
