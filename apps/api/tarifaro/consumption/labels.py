@@ -97,4 +97,9 @@ def net_hour(hour_start: datetime, intervals: list[LabelledReading]) -> HourRead
     exports = [reading.export_kwh for reading in intervals if reading.export_kwh is not None]
     import_kwh = sum(reading.import_kwh for reading in intervals)
     net_kwh = round(import_kwh - sum(exports), KWH_DECIMAL_PLACES)
-    return HourReading(hour_start, max(0.0, net_kwh), max(0.0, -net_kwh) if exports else None)
+    return HourReading(
+        hour_start=hour_start,
+        import_kwh=max(0.0, net_kwh),
+        export_kwh=max(0.0, -net_kwh) if exports else None,
+        is_estimated=any(reading.is_estimated for reading in intervals),
+    )

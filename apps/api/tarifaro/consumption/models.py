@@ -25,6 +25,8 @@ class ConsumptionHour(models.Model):
     import_kwh = models.FloatField()
     # NULL if the source does not report export.
     export_kwh = models.FloatField(null=True)
+    # The distributor estimated the hour instead of reading it from the meter.
+    is_estimated = models.BooleanField(default=False)
 
     class Meta:
         constraints = [

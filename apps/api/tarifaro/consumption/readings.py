@@ -9,9 +9,11 @@ class LabelledReading(NamedTuple):
     end_minute: int
     import_kwh: float
     export_kwh: float | None
+    is_estimated: bool = False
 
 
 class HourReading(NamedTuple):
     hour_start: datetime
     import_kwh: float
     export_kwh: float | None
+    is_estimated: bool = False

@@ -6,6 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from tarifaro.consumption.models import Source
+from tarifaro.consumption.ranges import DAY, DateRange
 from tarifaro.core.series import load_series
 from tarifaro.pricing.arrays import FloatArray, IntArray
 from tarifaro.supplies.models import Supply
@@ -24,6 +25,19 @@ class HourlySeries:
 def get_newest_hour_start(supply: Supply, sources: Sequence[Source]) -> datetime | None:
     hour_starts = supply.hours.filter(source__in=sources).values_list("hour_start", flat=True)
     return hour_starts.order_by("-hour_start").first()
+
+
+def get_reading_days(supply: Supply, sources: Sequence[Source]) -> DateRange | None:
+    """Return the days from the oldest reading through the newest, or None without readings."""
+    hour_starts = supply.hours.filter(source__in=sources).values_list("hour_start", flat=True)
+    oldest, newest = (
+        hour_starts.order_by("hour_start").first(),
+        get_newest_hour_start(supply, sources),
+    )
+    if oldest is None or newest is None:
+        return None
+    time_zone = supply.zone.time_zone
+    return DateRange(oldest.astimezone(time_zone).date(), newest.astimezone(time_zone).date() + DAY)
 
 
 def load_hourly_series(

@@ -39,22 +39,30 @@ def import_consumption_file(supply: Supply, content: bytes, now: datetime) -> Im
 def store_hours(
     supply: Supply, hours: Sequence[HourReading], source: Source, now: datetime
 ) -> None:
-    """Upsert `hours`. An unknown export keeps the stored one."""
+    """Upsert `hours`, except where the stored hour is the better reading."""
     # Runs first: its row lock serializes concurrent writers of the supply's hours.
     mark_data_changed(supply, now)
-    with_export = [hour for hour in hours if hour.export_kwh is not None]
-    without_export = [hour for hour in hours if hour.export_kwh is None]
-    upsert_hours(supply, with_export, source, ["import_kwh", "export_kwh"])
-    upsert_hours(supply, without_export, source, ["import_kwh"])
-
-
-def upsert_hours(
-    supply: Supply, hours: list[HourReading], source: Source, update_fields: list[str]
-) -> None:
+    retained_starts = list_better_stored_hours(supply, hours, source)
     ConsumptionHour.objects.bulk_create(
-        (ConsumptionHour(supply_id=supply.id, source=source, **hour._asdict()) for hour in hours),
+        (
+            ConsumptionHour(supply_id=supply.id, source=source, **hour._asdict())
+            for hour in hours
+            if hour.hour_start not in retained_starts
+        ),
         batch_size=20_000,
         update_conflicts=True,
         unique_fields=["supply", "hour_start", "source"],
-        update_fields=update_fields,
+        update_fields=["import_kwh", "export_kwh", "is_estimated"],
+    )
+
+
+def list_better_stored_hours(
+    supply: Supply, hours: Sequence[HourReading], source: Source
+) -> set[datetime]:
+    """An unknown export never replaces a surplus, nor an estimate a measurement."""
+    stored_starts = supply.hours.filter(source=source).values_list("hour_start", flat=True)
+    without_export = {hour.hour_start for hour in hours if hour.export_kwh is None}
+    estimated = [hour.hour_start for hour in hours if hour.is_estimated]
+    return without_export.intersection(stored_starts.filter(export_kwh__gt=0)).union(
+        stored_starts.filter(hour_start__in=estimated, is_estimated=False)
     )

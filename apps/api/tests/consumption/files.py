@@ -46,5 +46,5 @@ def parse_hours(content, time_zone=MADRID):
     hours = parse_consumption_file(content, cups=CUPS, time_zone=time_zone, now=NOW)
     return [
         (start.astimezone(time_zone).isoformat(timespec="minutes"), import_kwh, export_kwh)
-        for start, import_kwh, export_kwh in hours
+        for start, import_kwh, export_kwh, _ in hours
     ]

@@ -58,3 +58,11 @@ def test_bad_row_is_named_and_nothing_is_stored(client, user):
 
 def test_supply_of_another_user_is_not_found(client):
     assert upload_file(client, SupplyFactory(), build_csv()).status_code == 404
+
+
+def test_hours_that_the_distributor_estimated_are_marked(client, user):
+    content = b"Fecha;Hora;Consumo_kWh;Metodo_obtencion\n01/12/2026;1;0,4;R\n01/12/2026;2;0,3;E"
+
+    upload_file(client, SupplyFactory(user=user), content)
+
+    assert ConsumptionHour.objects.get(is_estimated=True).import_kwh == 0.3

@@ -21,6 +21,7 @@ def label_readings(rows: list[ParsedRow], *, has_timestamps: bool) -> list[Label
             end_minute=row.label_minute + row.quarter_minute + quarter_shift,
             import_kwh=row.import_kwh or 0.0,
             export_kwh=row.export_kwh,
+            is_estimated=row.is_estimated,
         )
         for row in rows
         if row.import_kwh is not None or row.export_kwh

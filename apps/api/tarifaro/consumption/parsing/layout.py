@@ -17,6 +17,7 @@ class Column(Enum):
     TIMESTAMP = auto()
     IMPORT = auto()
     EXPORT = auto()
+    METHOD = auto()
 
 
 # Normalized header names without their unit. To support another portal, add its names here.
@@ -28,6 +29,7 @@ HEADER_NAMES = {
     Column.TIMESTAMP: {"fechahora"},
     Column.IMPORT: {"consumo", "consum", "ae", "ehcr", "activaentrante"},
     Column.EXPORT: {"generacion", "as", "ehex", "energiavertida", "activasaliente"},
+    Column.METHOD: {"metodoobtencion", "metobtencion", "realestimado", "lecturarealestimada"},
 }
 SUMMARY_HEADER_NAMES = {"valle", "llano", "punta", "mes", "p1", "p2", "p3"}
 

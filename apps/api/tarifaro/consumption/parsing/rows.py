@@ -21,6 +21,7 @@ class ParsedRow(NamedTuple):
     quarter_minute: int
     import_kwh: float | None
     export_kwh: float | None
+    is_estimated: bool
 
 
 class RowParser:
@@ -73,6 +74,7 @@ class RowParser:
             quarter_minute=parse_cell(Column.MINUTE, values.parse_quarter_minute),
             import_kwh=parse_energy(Column.IMPORT),
             export_kwh=parse_energy(Column.EXPORT),
+            is_estimated=self.layout.get_cell(row, Column.METHOD).upper().startswith("E"),
         )
 
 
