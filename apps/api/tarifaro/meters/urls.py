@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tarifaro.meters import views
+
+urlpatterns = [
+    path("supplies/<uuid:supply_id>/meter", views.MeterView.as_view()),
+    path("supplies/<uuid:supply_id>/meter/links", views.MeterLinkView.as_view()),
+    path("supplies/<uuid:supply_id>/meter/syncs", views.MeterSyncView.as_view()),
+]

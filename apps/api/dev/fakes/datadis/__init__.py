@@ -1,0 +1,2 @@
+OPERATOR_NIF = "B00000000"
+OPERATOR_PASSWORD = "fake-datadis-password"

@@ -1,0 +1,37 @@
+from datetime import datetime
+from uuid import UUID
+
+from celery import shared_task
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from tarifaro.meters.datadis.login import is_datadis_configured
+from tarifaro.meters.models import MeterLink
+from tarifaro.meters.reminders import send_due_reminders
+from tarifaro.meters.runs import RETRY_INTERVAL, run_link
+
+
+@shared_task
+def run_meter_link(link_id: UUID) -> None:
+    run_link(link_id)
+
+
+@shared_task
+def run_due_meter_links() -> None:
+    """Queue one task per link, so that the failure of one stops no other."""
+    if is_datadis_configured():
+        now = timezone.now()
+        queue_runs(MeterLink.objects.filter(next_run_at__lte=now), now)
+
+
+@shared_task
+def send_meter_reminders() -> None:
+    send_due_reminders(timezone.now())
+
+
+def queue_runs(links: QuerySet[MeterLink], now: datetime) -> None:
+    for link_id in links.values_list("id", flat=True):
+        # If the task is lost, the link is due again after RETRY_INTERVAL.
+        open_link = MeterLink.objects.filter(id=link_id).exclude(next_run_at=None)
+        if open_link.update(is_running=True, next_run_at=now + RETRY_INTERVAL):
+            run_meter_link.delay_on_commit(link_id)
