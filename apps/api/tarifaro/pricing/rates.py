@@ -52,3 +52,14 @@ class GasRates:
     meter_rental_eur_per_month: float
     tur_fixed_eur_per_month: float
     tur_energy_eur_per_kwh: float
+
+
+@dataclass(frozen=True)
+class PowerFees:
+    """What the distributor charges for a change of contracted power, before taxes."""
+
+    extension_eur_per_kw: float
+    access_eur_per_kw: float
+    connection_eur: float
+    # Due on an increase only if the contract is over 20 years old.
+    verification_eur: float

@@ -12,6 +12,7 @@ from tarifaro.pricing.rates import (
     GasRates,
     HydrocarbonTax,
     IndexRates,
+    PowerFees,
     Taxes,
 )
 from tarifaro.pricing.social_discount import DiscountCategory
@@ -94,6 +95,15 @@ def get_electricity_rates(table: RateTable, zone: Zone, power_kw: float) -> Elec
             efficiency_fund_eur_per_kwh=table.get_value(RateCode.EFFICIENCY_FUND),
             municipal_tax_rate=table.get_value(RateCode.MUNICIPAL_TAX),
         ),
+    )
+
+
+def get_power_fees(table: RateTable) -> PowerFees:
+    return PowerFees(
+        extension_eur_per_kw=table.get_value(RateCode.POWER_EXTENSION_FEE),
+        access_eur_per_kw=table.get_value(RateCode.POWER_ACCESS_FEE),
+        connection_eur=table.get_value(RateCode.POWER_CONNECTION_FEE),
+        verification_eur=table.get_value(RateCode.POWER_VERIFICATION_FEE),
     )
 
 

@@ -1,0 +1,111 @@
+"""The recommendation on the Power tab."""
+
+from dataclasses import dataclass
+from datetime import date
+
+import numpy as np
+
+from tarifaro.comparisons.models import MissingData
+from tarifaro.comparisons.power.changes import PowerChange, PowerChangePricer
+from tarifaro.comparisons.power.demand import PeriodDemand, load_demands
+from tarifaro.pricing.calendar import HOURS_PER_DAY
+from tarifaro.pricing.money import DAYS_PER_YEAR
+from tarifaro.pricing.power import find_covering_power, recommend_power
+from tarifaro.pricing.usage import MAX_MISSING_DAYS_IN_FULL_YEAR
+from tarifaro.supplies.models import Supply
+from tarifaro.tariffs.price_snapshot import PriceSnapshot
+
+
+@dataclass(frozen=True)
+class PowerPeriodDemand:
+    contracted_kw: float
+    peak_hourly_kw: float | None
+    maximum_demand_kw: float | None
+
+
+@dataclass(frozen=True)
+class PowerProposal:
+    power_p1_kw: float
+    power_p2_kw: float
+    exceeded_hour_count: int
+    change: PowerChange
+
+
+@dataclass(frozen=True)
+class MonthPeak:
+    month: date
+    peak_p1_kw: float
+    peak_p2_kw: float
+
+
+@dataclass(frozen=True)
+class PowerAdvice:
+    p1: PowerPeriodDemand
+    p2: PowerPeriodDemand
+    # 0 if the advice rests on maximum demand alone.
+    measured_day_count: int
+    is_partial: bool
+    # None without measured hours or a maximum demand.
+    recommended: PowerProposal | None
+    # The powers that cover every known peak, if `recommended` does not.
+    covering: PowerProposal | None
+    # What is needed before a saving can be claimed.
+    missing_data: MissingData | None
+    verification_fee_eur: float
+    monthly_peaks: list[MonthPeak]
+
+
+def get_power_advice(supply: Supply, prices: PriceSnapshot) -> PowerAdvice:
+    p1, p2 = load_demands(supply, prices.today)
+    pricer = PowerChangePricer(supply, prices)
+
+    def build_proposal(p1_kw: float, p2_kw: float) -> PowerProposal:
+        exceeded_hour_count = int((p1.hourly_kw > p1_kw).sum() + (p2.hourly_kw > p2_kw).sum())
+        [change] = pricer.price_changes([(p1_kw, p2_kw)])
+        return PowerProposal(p1_kw, p2_kw, exceeded_hour_count, change)
+
+    day_count = round((len(p1.hourly_kw) + len(p2.hourly_kw)) / HOURS_PER_DAY)
+    has_evidence = day_count or p1.maximum_demand_kw or p2.maximum_demand_kw
+    recommended_kw = (choose_recommended_power(p1), choose_recommended_power(p2))
+    covering_kw = (choose_covering_power(p1), choose_covering_power(p2))
+    return PowerAdvice(
+        p1=PowerPeriodDemand(p1.contracted_kw, find_peak(p1), p1.maximum_demand_kw),
+        p2=PowerPeriodDemand(p2.contracted_kw, find_peak(p2), p2.maximum_demand_kw),
+        measured_day_count=day_count,
+        is_partial=0 < day_count < DAYS_PER_YEAR - MAX_MISSING_DAYS_IN_FULL_YEAR,
+        recommended=build_proposal(*recommended_kw) if has_evidence else None,
+        covering=build_proposal(*covering_kw) if covering_kw != recommended_kw else None,
+        missing_data=pricer.current.missing_data,
+        verification_fee_eur=pricer.verification_fee_eur,
+        monthly_peaks=list_monthly_peaks(p1, p2),
+    )
+
+
+def choose_recommended_power(demand: PeriodDemand) -> float:
+    if len(demand.hourly_kw) == 0:
+        return choose_covering_power(demand)
+    return recommend_power(demand.hourly_kw, demand.contracted_kw)
+
+
+def choose_covering_power(demand: PeriodDemand) -> float:
+    peak_kw = find_peak(demand)
+    if peak_kw is None and demand.maximum_demand_kw is None:
+        return demand.contracted_kw
+    # A meter tolerates short excesses, so its maximum demand alone never prompts an increase.
+    registered_kw = min(demand.maximum_demand_kw or 0, demand.contracted_kw)
+    return find_covering_power(max(peak_kw or 0, registered_kw), demand.contracted_kw)
+
+
+def find_peak(demand: PeriodDemand) -> float | None:
+    return float(demand.hourly_kw.max()) if len(demand.hourly_kw) else None
+
+
+def list_monthly_peaks(p1: PeriodDemand, p2: PeriodDemand) -> list[MonthPeak]:
+    return [
+        MonthPeak(
+            month=month.item(),
+            peak_p1_kw=float(p1.hourly_kw[p1.months == month].max(initial=0)),
+            peak_p2_kw=float(p2.hourly_kw[p2.months == month].max(initial=0)),
+        )
+        for month in np.union1d(p1.months, p2.months)
+    ]

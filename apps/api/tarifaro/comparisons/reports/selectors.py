@@ -1,0 +1,126 @@
+"""The pages of the Consumption tab."""
+
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+
+import numpy as np
+
+from tarifaro.bills.models import Bill
+from tarifaro.comparisons.household import COMPARISON_SOURCES
+from tarifaro.comparisons.models import MissingData
+from tarifaro.comparisons.reports.costs import RangeCost, price_month, price_year
+from tarifaro.consumption import aggregates
+from tarifaro.consumption.aggregates import ConsumptionBucket, ConsumptionTotal, HourConsumption
+from tarifaro.consumption.grid import HourGrid, load_hour_grid
+from tarifaro.consumption.ranges import DAY, ChartPage, DateRange, get_month_page, get_year_page
+from tarifaro.consumption.selectors import get_reading_days
+from tarifaro.supplies.models import Supply
+from tarifaro.tariffs.price_snapshot import PriceSnapshot
+
+# A longer page is grouped by month.
+MAX_DAILY_PAGE_LENGTH = 70 * DAY
+
+
+class ReportView(StrEnum):
+    MONTH = "month"
+    YEAR = "year"
+    BILL = "bill"
+
+
+@dataclass(frozen=True)
+class ConsumptionReport:
+    """For a bill, `cost_eur` is its total and `billed_kwh` its energy."""
+
+    page: ChartPage
+    first_reading_date: date | None
+    last_reading_date: date | None
+    total: ConsumptionTotal
+    # The missing hours between the first reading and the last.
+    gap_hour_count: int
+    cost_eur: float | None
+    missing_data: MissingData | None
+    billed_kwh: float | None
+    has_monthly_buckets: bool
+    buckets: list[ConsumptionBucket]
+
+
+@dataclass(frozen=True)
+class ConsumptionResult:
+    """`report` is None if the supply has no readings or, for that view, no bills."""
+
+    report: ConsumptionReport | None
+
+
+@dataclass(frozen=True)
+class ConsumptionDay:
+    total: ConsumptionTotal
+    hours: list[HourConsumption]
+
+
+def get_consumption(
+    supply: Supply, view: str, day: date | None, prices: PriceSnapshot
+) -> ConsumptionResult:
+    """Report the page of `view` that is nearest to `day`, or the default page."""
+    if view == ReportView.BILL:
+        return ConsumptionResult(build_bill_report(supply, day or date.max))
+    available = get_reading_days(supply, COMPARISON_SOURCES)
+    if available is None:
+        return ConsumptionResult(None)
+    if view == ReportView.YEAR:
+        page = get_year_page(available, day)
+        cost = price_year(supply, page.days, available.end, prices)
+    else:
+        page = get_month_page(available, day)
+        cost = price_month(supply, page.days, available.end, prices)
+    return ConsumptionResult(build_report(supply, page, cost))
+
+
+def build_bill_report(supply: Supply, day: date) -> ConsumptionReport | None:
+    # One bill per end date, because that date identifies a page.
+    bills = list(
+        Bill.objects.filter(supply=supply, is_adjustment=False)
+        .order_by("period_end", "-created_at")
+        .distinct("period_end")
+    )
+    if not bills:
+        return None
+    index = min(sum(bill.period_end < day for bill in bills), len(bills) - 1)
+    bill = bills[index]
+    page = ChartPage(
+        first_day=bill.first_day,
+        last_day=bill.period_end,
+        previous_date=bills[index - 1].period_end if index > 0 else None,
+        next_date=bills[index + 1].period_end if index + 1 < len(bills) else None,
+    )
+    return build_report(supply, page, RangeCost(float(bill.total_eur)), float(bill.energy_kwh))
+
+
+def build_report(
+    supply: Supply, page: ChartPage, cost: RangeCost, billed_kwh: float | None = None
+) -> ConsumptionReport:
+    grid = load_hour_grid(supply, page.days, COMPARISON_SOURCES)
+    reading_dates = grid.calendar.date[~np.isnan(grid.import_kwh)]
+    has_monthly_buckets = page.days.end - page.days.start > MAX_DAILY_PAGE_LENGTH
+    return ConsumptionReport(
+        page=page,
+        first_reading_date=reading_dates[0].item() if len(reading_dates) else None,
+        last_reading_date=reading_dates[-1].item() if len(reading_dates) else None,
+        total=aggregates.sum_hours(grid),
+        gap_hour_count=count_gap_hours(grid),
+        cost_eur=cost.amount_eur,
+        missing_data=cost.missing_data,
+        billed_kwh=billed_kwh,
+        has_monthly_buckets=has_monthly_buckets,
+        buckets=aggregates.list_buckets(grid, "M" if has_monthly_buckets else "D"),
+    )
+
+
+def count_gap_hours(grid: HourGrid) -> int:
+    return int((np.diff(np.flatnonzero(~np.isnan(grid.import_kwh))) - 1).sum())
+
+
+def get_consumption_day(supply: Supply, day: date) -> ConsumptionDay:
+    grid = load_hour_grid(supply, DateRange(day, day + DAY), COMPARISON_SOURCES)
+    hours = aggregates.list_hours(grid, supply.zone.time_zone)
+    return ConsumptionDay(aggregates.sum_hours(grid), hours)
