@@ -217,6 +217,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /consumption:
+    get:
+      operationId: consumption_retrieve
+      description: Aggregate and price one month, year or billing period of readings.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: A day of the page.
+      - in: query
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: view
+        schema:
+          enum:
+          - month
+          - year
+          - bill
+          type: string
+          x-spec-enum-id: 3635d647c54f8aba
+          default: month
+          minLength: 1
+      tags:
+      - consumption
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConsumptionResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /consumption/hours:
+    get:
+      operationId: consumption_hours_retrieve
+      description: List the 23, 24 or 25 hours of a local day.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consumption
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConsumptionDay'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /consumption/imports:
     post:
       operationId: consumption_imports_create
@@ -762,6 +841,120 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/meter:
+    get:
+      operationId: supplies_meter_retrieve
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeterState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: supplies_meter_destroy
+      description: Revoke the link. A sync under way stores nothing more.
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/meter/links:
+    post:
+      operationId: supplies_meter_links_create
+      description: Request a link. A worker then assigns the end date to enter in
+        Datadis.
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeterLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeterState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/meter/syncs:
+    post:
+      operationId: supplies_meter_syncs_create
+      description: Check a pending link now, or sync a linked one as far as the 24-hour
+        rule allows.
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeterState'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /supplies/{supply_id}/offers/{tariff_id}:
     get:
       operationId: supplies_offers_retrieve
@@ -789,6 +982,123 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/OfferBreakdown'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/power:
+    get:
+      operationId: supplies_power_retrieve
+      description: Recommend a contracted power for each period.
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PowerAdvice'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/power/options:
+    get:
+      operationId: supplies_power_options_retrieve
+      description: Price every power of each period, with the other period at the
+        given power.
+      parameters:
+      - in: query
+        name: power_p1_kw
+        schema:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 0.1
+        required: true
+      - in: query
+        name: power_p2_kw
+        schema:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 0.1
+        required: true
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PowerOptions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/weather:
+    get:
+      operationId: supplies_weather_retrieve
+      description: List daily temperatures and consumption for a month or a year.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: A day of the page.
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: view
+        schema:
+          enum:
+          - month
+          - year
+          type: string
+          x-spec-enum-id: f69c7eb64e1ab9ca
+          default: month
+          minLength: 1
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeatherReport'
           description: ''
         default:
           description: Error
@@ -1053,6 +1363,28 @@ components:
       - file
       - holder_name
       - score
+    ChartPage:
+      type: object
+      properties:
+        first_day:
+          type: string
+          format: date
+        last_day:
+          type: string
+          format: date
+        previous_date:
+          type: string
+          format: date
+          nullable: true
+        next_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - first_day
+      - last_day
+      - next_date
+      - previous_date
     ComparisonRequest:
       type: object
       properties:
@@ -1131,6 +1463,41 @@ components:
       - supply_id
       - unpriced_offers
       - window
+    ConsumptionBucket:
+      type: object
+      properties:
+        first_day:
+          type: string
+          format: date
+        total:
+          $ref: '#/components/schemas/ConsumptionTotal'
+        hourly_kwh:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        estimated_clock_hours:
+          type: array
+          items:
+            type: integer
+      required:
+      - estimated_clock_hours
+      - first_day
+      - hourly_kwh
+      - total
+    ConsumptionDay:
+      type: object
+      properties:
+        total:
+          $ref: '#/components/schemas/ConsumptionTotal'
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourConsumption'
+      required:
+      - hours
+      - total
     ConsumptionImportRequest:
       type: object
       properties:
@@ -1143,6 +1510,97 @@ components:
       required:
       - file
       - supply_id
+    ConsumptionReport:
+      type: object
+      properties:
+        page:
+          $ref: '#/components/schemas/ChartPage'
+        first_reading_date:
+          type: string
+          format: date
+          nullable: true
+        last_reading_date:
+          type: string
+          format: date
+          nullable: true
+        total:
+          $ref: '#/components/schemas/ConsumptionTotal'
+        gap_hour_count:
+          type: integer
+        cost_eur:
+          type: number
+          format: double
+          nullable: true
+        missing_data:
+          enum:
+          - consumption
+          - annual_gas_kwh
+          - market_prices
+          - current_tariff
+          - current_surplus_price
+          - export_readings
+          - null
+          type: string
+          x-spec-enum-id: dc617a2323149eda
+          nullable: true
+        billed_kwh:
+          type: number
+          format: double
+          nullable: true
+        has_monthly_buckets:
+          type: boolean
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConsumptionBucket'
+      required:
+      - billed_kwh
+      - buckets
+      - cost_eur
+      - first_reading_date
+      - gap_hour_count
+      - has_monthly_buckets
+      - last_reading_date
+      - missing_data
+      - page
+      - total
+    ConsumptionResult:
+      type: object
+      properties:
+        report:
+          allOf:
+          - $ref: '#/components/schemas/ConsumptionReport'
+          nullable: true
+      required:
+      - report
+    ConsumptionTotal:
+      type: object
+      properties:
+        import_kwh:
+          type: number
+          format: double
+        period_kwh:
+          type: array
+          items:
+            type: number
+            format: double
+        export_kwh:
+          type: number
+          format: double
+          nullable: true
+        hour_count:
+          type: integer
+        missing_hour_count:
+          type: integer
+        estimated_hour_count:
+          type: integer
+      required:
+      - estimated_hour_count
+      - export_kwh
+      - hour_count
+      - import_kwh
+      - missing_hour_count
+      - period_kwh
     CourseDetail:
       type: object
       properties:
@@ -1195,6 +1653,16 @@ components:
       - question_count
       - summary
       - title
+    DatadisOperator:
+      type: object
+      properties:
+        nif:
+          type: string
+        portal_url:
+          type: string
+      required:
+      - nif
+      - portal_url
     EmailCodeRequest:
       type: object
       properties:
@@ -1374,6 +1842,30 @@ components:
             $ref: '#/components/schemas/SupplySummary'
       required:
       - supplies
+    HourConsumption:
+      type: object
+      properties:
+        hour_start:
+          type: string
+          format: date-time
+        period_index:
+          type: integer
+        import_kwh:
+          type: number
+          format: double
+          nullable: true
+        export_kwh:
+          type: number
+          format: double
+          nullable: true
+        is_estimated:
+          type: boolean
+      required:
+      - export_kwh
+      - hour_start
+      - import_kwh
+      - is_estimated
+      - period_index
     HourPrice:
       type: object
       properties:
@@ -1534,6 +2026,94 @@ components:
       - quantity
       - unit
       - unit_price
+    MeterLinkRequest:
+      type: object
+      properties:
+        holder_nif:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - holder_nif
+    MeterLinkState:
+      type: object
+      properties:
+        holder_nif_suffix:
+          type: string
+        authorization_end:
+          type: string
+          format: date
+          nullable: true
+        needs_renewal:
+          type: boolean
+        request_expires_at:
+          type: string
+          format: date-time
+        problem:
+          enum:
+          - authorization_missing
+          - cups_not_authorized
+          - supply_not_listed
+          - request_expired
+          - authorization_lost
+          - datadis_unavailable
+          - null
+          type: string
+          x-spec-enum-id: c1fe066741c3f507
+          nullable: true
+        is_running:
+          type: boolean
+        checked_at:
+          type: string
+          format: date-time
+          nullable: true
+        synced_month_count:
+          type: integer
+        history_month_count:
+          type: integer
+      required:
+      - authorization_end
+      - checked_at
+      - history_month_count
+      - holder_nif_suffix
+      - is_running
+      - needs_renewal
+      - problem
+      - request_expires_at
+      - synced_month_count
+    MeterState:
+      type: object
+      properties:
+        status:
+          enum:
+          - none
+          - pending
+          - linked
+          - error
+          type: string
+          x-spec-enum-id: 7d41dbcd40b08de0
+        last_sync_at:
+          type: string
+          format: date-time
+          nullable: true
+        newest_reading_date:
+          type: string
+          format: date
+          nullable: true
+        operator:
+          allOf:
+          - $ref: '#/components/schemas/DatadisOperator'
+          nullable: true
+        link:
+          allOf:
+          - $ref: '#/components/schemas/MeterLinkState'
+          nullable: true
+      required:
+      - last_sync_at
+      - link
+      - newest_reading_date
+      - operator
+      - status
     MonthComparison:
       type: object
       properties:
@@ -1563,6 +2143,36 @@ components:
       required:
       - month
       - total_eur
+    MonthPeak:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+        peak_p1_kw:
+          type: number
+          format: double
+        peak_p2_kw:
+          type: number
+          format: double
+      required:
+      - month
+      - peak_p1_kw
+      - peak_p2_kw
+    NearbyWeatherStation:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        distance_km:
+          type: number
+          format: double
+      required:
+      - distance_km
+      - id
+      - name
     OfferBreakdown:
       type: object
       properties:
@@ -1725,6 +2335,143 @@ components:
           allOf:
           - $ref: '#/components/schemas/TypedPricesRequest'
           nullable: true
+    PowerAdvice:
+      type: object
+      properties:
+        p1:
+          $ref: '#/components/schemas/PowerPeriodDemand'
+        p2:
+          $ref: '#/components/schemas/PowerPeriodDemand'
+        measured_day_count:
+          type: integer
+        is_partial:
+          type: boolean
+        recommended:
+          allOf:
+          - $ref: '#/components/schemas/PowerProposal'
+          nullable: true
+        covering:
+          allOf:
+          - $ref: '#/components/schemas/PowerProposal'
+          nullable: true
+        missing_data:
+          enum:
+          - consumption
+          - annual_gas_kwh
+          - market_prices
+          - current_tariff
+          - current_surplus_price
+          - export_readings
+          - null
+          type: string
+          x-spec-enum-id: dc617a2323149eda
+          nullable: true
+        verification_fee_eur:
+          type: number
+          format: double
+        monthly_peaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthPeak'
+      required:
+      - covering
+      - is_partial
+      - measured_day_count
+      - missing_data
+      - monthly_peaks
+      - p1
+      - p2
+      - recommended
+      - verification_fee_eur
+    PowerChange:
+      type: object
+      properties:
+        annual_saving_eur:
+          type: number
+          format: double
+          nullable: true
+        fee_eur:
+          type: number
+          format: double
+        payback_month_count:
+          type: integer
+          nullable: true
+      required:
+      - annual_saving_eur
+      - fee_eur
+      - payback_month_count
+    PowerOption:
+      type: object
+      properties:
+        power_kw:
+          type: number
+          format: double
+        exceeded_hour_count:
+          type: integer
+        change:
+          $ref: '#/components/schemas/PowerChange'
+      required:
+      - change
+      - exceeded_hour_count
+      - power_kw
+    PowerOptions:
+      type: object
+      properties:
+        power_p1_kw:
+          type: number
+          format: double
+        power_p2_kw:
+          type: number
+          format: double
+        p1:
+          type: array
+          items:
+            $ref: '#/components/schemas/PowerOption'
+        p2:
+          type: array
+          items:
+            $ref: '#/components/schemas/PowerOption'
+      required:
+      - p1
+      - p2
+      - power_p1_kw
+      - power_p2_kw
+    PowerPeriodDemand:
+      type: object
+      properties:
+        contracted_kw:
+          type: number
+          format: double
+        peak_hourly_kw:
+          type: number
+          format: double
+          nullable: true
+        maximum_demand_kw:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - contracted_kw
+      - maximum_demand_kw
+      - peak_hourly_kw
+    PowerProposal:
+      type: object
+      properties:
+        power_p1_kw:
+          type: number
+          format: double
+        power_p2_kw:
+          type: number
+          format: double
+        exceeded_hour_count:
+          type: integer
+        change:
+          $ref: '#/components/schemas/PowerChange'
+      required:
+      - change
+      - exceeded_hour_count
+      - power_p1_kw
+      - power_p2_kw
     PriceDay:
       type: object
       properties:
@@ -2651,6 +3398,23 @@ components:
       - valid_to
       - virtual_battery_monthly_eur
       - virtual_battery_percent
+    TemperatureBand:
+      type: object
+      properties:
+        threshold_c:
+          type: integer
+        day_count:
+          type: integer
+        daily_kwh:
+          type: number
+          format: double
+        change_percent:
+          type: integer
+      required:
+      - change_percent
+      - daily_kwh
+      - day_count
+      - threshold_c
     TokenPair:
       type: object
       properties:
@@ -2815,6 +3579,77 @@ components:
       - reason
       - supplier
       - tariff_id
+    WeatherDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        import_kwh:
+          type: number
+          format: double
+          nullable: true
+        is_estimated:
+          type: boolean
+        mean_c:
+          type: number
+          format: double
+          nullable: true
+        min_c:
+          type: number
+          format: double
+          nullable: true
+        max_c:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - date
+      - import_kwh
+      - is_estimated
+      - max_c
+      - mean_c
+      - min_c
+    WeatherReport:
+      type: object
+      properties:
+        page:
+          $ref: '#/components/schemas/ChartPage'
+        station:
+          allOf:
+          - $ref: '#/components/schemas/NearbyWeatherStation'
+          nullable: true
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherDay'
+        sensitivity:
+          allOf:
+          - $ref: '#/components/schemas/WeatherSensitivity'
+          nullable: true
+      required:
+      - days
+      - page
+      - sensitivity
+      - station
+    WeatherSensitivity:
+      type: object
+      properties:
+        mild_daily_kwh:
+          type: number
+          format: double
+        cold:
+          allOf:
+          - $ref: '#/components/schemas/TemperatureBand'
+          nullable: true
+        hot:
+          allOf:
+          - $ref: '#/components/schemas/TemperatureBand'
+          nullable: true
+      required:
+      - cold
+      - hot
+      - mild_daily_kwh
     Window:
       type: object
       properties:

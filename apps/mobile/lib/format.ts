@@ -3,6 +3,14 @@ import { type Language, useLanguage } from "@/lib/i18n";
 const NO_BREAK_SPACE = "\u00a0";
 const DATE_STYLES = {
   full: { day: "numeric", month: "short", year: "numeric" },
+  numeric: { day: "2-digit", month: "2-digit", year: "numeric" },
+  dayMonth: { day: "numeric", month: "short" },
+  weekdayDate: {
+    weekday: "short",
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+  },
   monthYear: { month: "long", year: "numeric" },
   shortMonthYear: { month: "short", year: "numeric" },
   month: { month: "long" },
@@ -59,6 +67,15 @@ export class Formatter {
       this.locale,
       options,
     );
+  }
+
+  /** Formats an instant in the phone's time zone. */
+  formatDateTime(isoInstant: string): string {
+    return new Date(isoInstant).toLocaleString(this.locale, {
+      ...DATE_STYLES.full,
+      hour: "2-digit",
+      minute: "2-digit",
+    });
   }
 
   /** `weekday` 1 is Monday, as was 1 January 2024. */

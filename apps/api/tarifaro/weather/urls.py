@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tarifaro.weather import views
+
+urlpatterns = [
+    path("supplies/<uuid:supply_id>/weather", views.WeatherView.as_view()),
+]
