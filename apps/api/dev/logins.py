@@ -4,7 +4,7 @@ from rest_framework.response import Response
 
 from tarifaro.accounts.email_codes import send_email_code
 from tarifaro.accounts.serializers import EmailCodeSerializer
-from tarifaro.accounts.views import EmailCodeView
+from tarifaro.accounts.views.auth import EmailCodeView
 from tarifaro.core.validation import validate_input
 
 TEST_DOMAIN = "@tarifaro.test"

@@ -18,7 +18,9 @@ class BearerAuthentication(JWTAuthentication):
             raise AuthenticationFailed("The access token is invalid or expired.") from error
 
     def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
-        user = User.objects.filter(sessions__id=validated_token["session_id"]).first()
+        user = User.objects.filter(
+            sessions__id=validated_token["session_id"], deletion_requested_at=None
+        ).first()
         if user is None:
             raise AuthenticationFailed("The session is revoked.", "session_expired")
         return user

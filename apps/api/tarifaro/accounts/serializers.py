@@ -1,7 +1,11 @@
+from drf_spectacular.utils import PolymorphicProxySerializer
 from rest_framework import serializers
 
-from tarifaro.accounts.models import Locale, User
+from tarifaro.accounts.id_tokens import ProviderClient
+from tarifaro.accounts.models import IdentityProvider, Locale, SocialIdentity, User
 from tarifaro.accounts.sessions import TokenPair
+from tarifaro.accounts.sign_in import IssuedNonce, TwoFactorChallenge
+from tarifaro.accounts.two_factor import AuthenticatorKey, RecoveryCodes
 from tarifaro.core.serializers import ResultSerializer
 
 
@@ -15,9 +19,23 @@ class EmailCodeSerializer(serializers.Serializer):
     locale = serializers.ChoiceField(Locale.choices, default=Locale.SPANISH.value)
 
 
-class EmailSignInSerializer(serializers.Serializer):
-    email = LowerCaseEmailField(max_length=254)
+class EmailSignInSerializer(EmailCodeSerializer):
     code = serializers.RegexField(r"^[0-9]{6}$")
+
+
+class SocialSignInSerializer(serializers.Serializer):
+    provider = serializers.ChoiceField(IdentityProvider.choices)
+    id_token = serializers.CharField(max_length=8000)
+    nonce = serializers.CharField(max_length=100)
+    locale = serializers.ChoiceField(Locale.choices, default=Locale.SPANISH.value)
+
+
+class TwoFactorCodeSerializer(serializers.Serializer):
+    code = serializers.CharField(max_length=40)
+
+
+class TwoFactorSignInSerializer(TwoFactorCodeSerializer):
+    challenge_token = serializers.CharField(max_length=100)
 
 
 class RefreshTokenSerializer(serializers.Serializer):
@@ -29,14 +47,67 @@ class TokenPairSerializer(ResultSerializer):
         dataclass = TokenPair
 
 
+class TwoFactorChallengeSerializer(ResultSerializer):
+    class Meta:
+        dataclass = TwoFactorChallenge
+
+
+SIGN_IN_RESULT = PolymorphicProxySerializer(
+    component_name="SignInResult",
+    serializers=[TokenPairSerializer, TwoFactorChallengeSerializer],
+    resource_type_field_name=None,
+)
+
+
+class ProviderClientSerializer(ResultSerializer):
+    class Meta:
+        dataclass = ProviderClient
+
+
+class IssuedNonceSerializer(ResultSerializer):
+    class Meta:
+        dataclass = IssuedNonce
+
+
+class AuthenticatorKeySerializer(ResultSerializer):
+    class Meta:
+        dataclass = AuthenticatorKey
+
+
+class RecoveryCodesSerializer(ResultSerializer):
+    class Meta:
+        dataclass = RecoveryCodes
+
+
+class SocialIdentitySerializer(serializers.ModelSerializer):
+    class Meta:
+        model = SocialIdentity
+        fields = ["provider", "auth_subject"]
+
+
 class AccountSerializer(serializers.ModelSerializer):
+    social_identities = SocialIdentitySerializer(many=True)
+    recovery_code_count = serializers.SerializerMethodField()
+
     class Meta:
         model = User
-        fields = ["id", "email", "locale", "created_at"]
+        fields = [
+            "id",
+            "email",
+            "locale",
+            "alert_threshold_eur",
+            "two_factor",
+            "recovery_code_count",
+            "social_identities",
+            "created_at",
+        ]
         read_only_fields = fields
+
+    def get_recovery_code_count(self, user: User) -> int:
+        return len(user.authenticator.recovery_code_hashes) if user.two_factor else 0
 
 
 class AccountUpdateSerializer(serializers.ModelSerializer):
     class Meta:
         model = User
-        fields = ["locale"]
+        fields = ["locale", "alert_threshold_eur"]

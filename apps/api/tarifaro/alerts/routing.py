@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from tarifaro.alerts.consumers import AlertConsumer
+
+websocket_urlpatterns = [
+    path("alerts/live", AlertConsumer.as_asgi()),
+]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tarifaro.alerts import views
+
+urlpatterns = [
+    path("alerts", views.AlertListView.as_view()),
+    path("alerts/read-all", views.ReadAllAlertsView.as_view()),
+    path("alerts/<uuid:alert_id>/read", views.ReadAlertView.as_view()),
+]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tarifaro.privacy import views
+
+urlpatterns = [
+    path("account/export", views.ExportView.as_view()),
+    path("account/deletion", views.DeletionView.as_view()),
+]

@@ -1,4 +1,3 @@
-import re
 from datetime import timedelta
 
 import pytest
@@ -6,6 +5,7 @@ from django.core import mail
 
 from tarifaro.accounts.models import EmailCode, User
 from tests.factories import get_error_code
+from tests.sign_in import read_last_code
 
 EMAIL = "casa@example.com"
 
@@ -16,10 +16,6 @@ def request_code(client, email=EMAIL, **values):
 
 def submit_code(client, code, email=EMAIL):
     return client.post("/auth/sessions", {"email": email, "code": code})
-
-
-def read_last_code():
-    return re.search(r"\d{6}", mail.outbox[-1].body)[0]
 
 
 def submit_wrong_codes(client, count):

@@ -3,10 +3,8 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
-from rest_framework.views import APIView
 
-from tarifaro.accounts import email_codes, serializers, services, sessions
-from tarifaro.accounts.authentication import get_user
+from tarifaro.accounts import email_codes, id_tokens, serializers, sessions, sign_in
 from tarifaro.accounts.throttles import RecipientThrottle
 from tarifaro.core.validation import validate_input
 from tarifaro.core.views import PublicView
@@ -27,13 +25,49 @@ class EmailCodeView(PublicView):
 class SessionView(PublicView):
     throttle_scope = "sign_in"
 
-    @extend_schema(
-        request=serializers.EmailSignInSerializer, responses=serializers.TokenPairSerializer
-    )
+    @extend_schema(request=serializers.EmailSignInSerializer, responses=serializers.SIGN_IN_RESULT)
     def post(self, request: Request) -> Response:
         """Sign in with an emailed code. The first sign-in creates the account."""
         data = validate_input(serializers.EmailSignInSerializer, request.data)
-        return Response(services.sign_in_with_email(**data, now=timezone.now()))
+        return Response(sign_in.sign_in_with_email(**data, now=timezone.now()))
+
+
+class ProviderListView(PublicView):
+    @extend_schema(responses=serializers.ProviderClientSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """List the social providers that are configured, for each platform."""
+        return Response(id_tokens.list_provider_clients())
+
+
+class NonceView(PublicView):
+    throttle_scope = "sign_in"
+
+    @extend_schema(request=None, responses=serializers.IssuedNonceSerializer)
+    def post(self, request: Request) -> Response:
+        """Issue the single-use nonce of a social sign-in."""
+        return Response(sign_in.issue_nonce(timezone.now()))
+
+
+class SocialSessionView(PublicView):
+    throttle_scope = "sign_in"
+
+    @extend_schema(request=serializers.SocialSignInSerializer, responses=serializers.SIGN_IN_RESULT)
+    def post(self, request: Request) -> Response:
+        """Sign in with a provider's ID token. The first sign-in creates or joins the account."""
+        data = validate_input(serializers.SocialSignInSerializer, request.data)
+        return Response(sign_in.sign_in_with_provider(**data, now=timezone.now()))
+
+
+class TwoFactorSessionView(PublicView):
+    throttle_scope = "sign_in"
+
+    @extend_schema(
+        request=serializers.TwoFactorSignInSerializer, responses=serializers.TokenPairSerializer
+    )
+    def post(self, request: Request) -> Response:
+        """Answer a sign-in challenge with an authenticator code or a recovery code."""
+        data = validate_input(serializers.TwoFactorSignInSerializer, request.data)
+        return Response(sign_in.answer_challenge(**data, now=timezone.now()))
 
 
 class RefreshView(PublicView):
@@ -53,17 +87,3 @@ class SignOutView(PublicView):
         data = validate_input(serializers.RefreshTokenSerializer, request.data)
         sessions.revoke_session(data["refresh_token"])
         return Response(status=204)
-
-
-class AccountView(APIView):
-    @extend_schema(responses=serializers.AccountSerializer)
-    def get(self, request: Request) -> Response:
-        return Response(serializers.AccountSerializer(get_user(request)).data)
-
-    @extend_schema(
-        request=serializers.AccountUpdateSerializer, responses=serializers.AccountSerializer
-    )
-    def patch(self, request: Request) -> Response:
-        changes = validate_input(serializers.AccountUpdateSerializer, request.data, partial=True)
-        user = services.update_account(get_user(request), changes)
-        return Response(serializers.AccountSerializer(user).data)
