@@ -47,6 +47,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /account/deletion:
+    post:
+      operationId: account_deletion_create
+      description: Revoke every token and link now, and schedule the removal of the
+        account's data.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /account/export:
+    get:
+      operationId: account_export_retrieve
+      description: Export all of the user's data as JSON, consumption CSV and files.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /account/two-factor/disable:
+    post:
+      operationId: account_two_factor_disable_create
+      description: Turn two-step verification off with an authenticator code or a
+        recovery code.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TwoFactorCodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /account/two-factor/enable:
+    post:
+      operationId: account_two_factor_enable_create
+      description: Confirm the key with a code. The recovery codes are returned only
+        this once.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TwoFactorCodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /account/two-factor/setup:
+    post:
+      operationId: account_two_factor_setup_create
+      description: Generate the key for an authenticator app. Two-step verification
+        stays off.
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthenticatorKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts:
+    get:
+      operationId: alerts_list
+      description: List the newest 100 alerts.
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Alert'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/{alert_id}/read:
+    post:
+      operationId: alerts_read_create
+      parameters:
+      - in: path
+        name: alert_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/read-all:
+    post:
+      operationId: alerts_read_all_create
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /assistant:
     get:
       operationId: assistant_retrieve
@@ -84,6 +260,46 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/nonces:
+    post:
+      operationId: auth_nonces_create
+      description: Issue the single-use nonce of a social sign-in.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedNonce'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/providers:
+    get:
+      operationId: auth_providers_list
+      description: List the social providers that are configured, for each platform.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProviderClient'
+          description: ''
         default:
           description: Error
           content:
@@ -132,7 +348,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/TokenPair'
+                $ref: '#/components/schemas/SignInResult'
           description: ''
         default:
           description: Error
@@ -155,6 +371,58 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/social-sessions:
+    post:
+      operationId: auth_social_sessions_create
+      description: Sign in with a provider's ID token. The first sign-in creates or
+        joins the account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SocialSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/two-factor-sessions:
+    post:
+      operationId: auth_two_factor_sessions_create
+      description: Answer a sign-in challenge with an authenticator code or a recovery
+        code.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TwoFactorSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
         default:
           description: Error
           content:
@@ -1208,15 +1476,88 @@ components:
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
           readOnly: true
+        alert_threshold_eur:
+          type: integer
+          readOnly: true
+        two_factor:
+          type: boolean
+          readOnly: true
+        recovery_code_count:
+          type: integer
+          readOnly: true
+        social_identities:
+          type: array
+          items:
+            $ref: '#/components/schemas/SocialIdentity'
         created_at:
           type: string
           format: date-time
           readOnly: true
       required:
+      - alert_threshold_eur
       - created_at
       - email
       - id
       - locale
+      - recovery_code_count
+      - social_identities
+      - two_factor
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        supply_id:
+          type: string
+          format: uuid
+          readOnly: true
+        supply_alias:
+          type: string
+        tariff_id:
+          type: string
+          format: uuid
+          readOnly: true
+        tariff_name:
+          type: string
+        supplier:
+          type: string
+        logo_url:
+          type: string
+          nullable: true
+          readOnly: true
+        has_offer_ended:
+          type: boolean
+          readOnly: true
+        saving_eur:
+          type: number
+          format: double
+          readOnly: true
+        current_annual_eur:
+          type: number
+          format: double
+          readOnly: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+        read:
+          type: boolean
+          readOnly: true
+      required:
+      - current_annual_eur
+      - has_offer_ended
+      - id
+      - logo_url
+      - read
+      - saving_eur
+      - sent_at
+      - supplier
+      - supply_alias
+      - supply_id
+      - tariff_id
+      - tariff_name
     ApplicantRequest:
       type: object
       properties:
@@ -1317,6 +1658,16 @@ components:
           nullable: true
       required:
       - url
+    AuthenticatorKey:
+      type: object
+      properties:
+        secret:
+          type: string
+        otpauth_url:
+          type: string
+      required:
+      - otpauth_url
+      - secret
     BestQuizResult:
       type: object
       properties:
@@ -1688,6 +2039,13 @@ components:
           format: email
           minLength: 1
           maxLength: 254
+        locale:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
         code:
           type: string
           minLength: 1
@@ -1924,6 +2282,13 @@ components:
       required:
       - month_count
       - second_year_eur
+    IssuedNonce:
+      type: object
+      properties:
+        nonce:
+          type: string
+      required:
+      - nonce
     LessonDetail:
       type: object
       properties:
@@ -2273,6 +2638,10 @@ components:
           - en
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
+        alert_threshold_eur:
+          type: integer
+          maximum: 1000
+          minimum: 1
     PatchedSupplyUpdateRequest:
       type: object
       properties:
@@ -2499,6 +2868,27 @@ components:
       - date
       - hours
       - mean_price
+    ProviderClient:
+      type: object
+      properties:
+        provider:
+          enum:
+          - google
+          - apple
+          type: string
+          x-spec-enum-id: 62edc6482d6dfcff
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: 1adac1a0e8d1116f
+        client_id:
+          type: string
+      required:
+      - client_id
+      - platform
+      - provider
     QuizAnswerRequest:
       type: object
       properties:
@@ -2681,6 +3071,15 @@ components:
       required:
       - code
       - percent
+    RecoveryCodes:
+      type: object
+      properties:
+        recovery_codes:
+          type: array
+          items:
+            type: string
+      required:
+      - recovery_codes
     RefreshTokenRequest:
       type: object
       properties:
@@ -2709,6 +3108,53 @@ components:
       - hours
       - months
       - weekdays
+    SignInResult:
+      oneOf:
+      - $ref: '#/components/schemas/TokenPair'
+      - $ref: '#/components/schemas/TwoFactorChallenge'
+    SocialIdentity:
+      type: object
+      properties:
+        provider:
+          enum:
+          - google
+          - apple
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        auth_subject:
+          type: string
+          maxLength: 255
+      required:
+      - auth_subject
+      - provider
+    SocialSignInRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - google
+          - apple
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        id_token:
+          type: string
+          minLength: 1
+          maxLength: 8000
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 100
+        locale:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
+      required:
+      - id_token
+      - nonce
+      - provider
     SpecialPrice:
       type: object
       properties:
@@ -3425,6 +3871,36 @@ components:
       required:
       - access_token
       - refresh_token
+    TwoFactorChallenge:
+      type: object
+      properties:
+        challenge_token:
+          type: string
+      required:
+      - challenge_token
+    TwoFactorCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+    TwoFactorSignInRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+        challenge_token:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - challenge_token
+      - code
     TypedPrices:
       type: object
       properties:

@@ -2,14 +2,13 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { registerRootComponent } from "expo";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary } from "@/components/error-boundary";
 import { ToastHost } from "@/components/toast-host";
 import { persistOptions } from "@/lib/query-cache";
-import { createRuntime, RuntimeContext } from "@/lib/runtime";
+import { getRuntime, RuntimeContext } from "@/lib/runtime";
 import type { Services } from "@/lib/services";
 
 import { RootNavigator } from "./navigation/root-navigator";
@@ -18,7 +17,7 @@ import { useStartup } from "./use-startup";
 type AppProps = { services: Services };
 
 export function App({ services }: AppProps) {
-  const [runtime] = useState(() => createRuntime(services));
+  const runtime = getRuntime(services);
   const isReady = useStartup(runtime);
   if (!isReady) return null;
   return (

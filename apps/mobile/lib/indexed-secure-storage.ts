@@ -1,10 +1,11 @@
+import { createSerialQueue } from "@/lib/serial-queue";
 import type { SecureStorage } from "@/lib/services";
 
 const INDEX_KEY = "secure-storage-index";
 
 /** Records the keys that it writes, because a keychain can be neither listed nor emptied. */
 export class IndexedSecureStorage implements SecureStorage {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue();
 
   constructor(private readonly storage: SecureStorage) {}
 
@@ -28,15 +29,12 @@ export class IndexedSecureStorage implements SecureStorage {
       await this.storage.removeItem(INDEX_KEY);
     });
 
-  /** Serializes the writes, so that none overwrites another's change to the index. */
   private enqueueWrite(
     write: (keys: string[]) => Promise<void>,
   ): Promise<void> {
-    const result = this.lastWrite.then(async () =>
+    return this.enqueueTask(async () =>
       write(JSON.parse((await this.storage.getItem(INDEX_KEY)) ?? "[]")),
     );
-    this.lastWrite = Promise.allSettled([result]);
-    return result;
   }
 
   private saveIndex(keys: string[]): Promise<void> {

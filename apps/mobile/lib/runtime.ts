@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient } from "@/lib/api/client";
 import type { paths } from "@/lib/api/schema";
 import { IndexedSecureStorage } from "@/lib/indexed-secure-storage";
 import { createQueryClient } from "@/lib/query-cache";
+import type { PushGateway } from "@/lib/service-types/push";
 import type { Services } from "@/lib/services";
 import { Session } from "@/lib/session";
 import { clearUserData } from "@/lib/user-data";
@@ -17,9 +18,22 @@ export type Runtime = {
   client: ApiClient;
   api: OpenapiQueryClient<paths>;
   queryClient: QueryClient;
+  pushGateway: PushGateway;
 };
 
-export function createRuntime(services: Services): Runtime {
+const runtimes = new WeakMap<Services, Runtime>();
+
+/**
+ * The app and its background task share one runtime. With two sessions, one would keep a
+ * superseded refresh token, whose use the server treats as theft.
+ */
+export function getRuntime(services: Services): Runtime {
+  const runtime = runtimes.get(services) ?? createRuntime(services);
+  runtimes.set(services, runtime);
+  return runtime;
+}
+
+function createRuntime(services: Services): Runtime {
   const session = new Session(services.secureStorage);
   const client = createApiClient(services, session);
   const secureStorage = new IndexedSecureStorage(services.secureStorage);
@@ -29,6 +43,7 @@ export function createRuntime(services: Services): Runtime {
     client,
     api: createQueryHooks(client),
     queryClient: createQueryClient(),
+    pushGateway: services.createPushGateway({ services, session, client }),
   };
   // This also runs on a signed-out start, which completes an interrupted attempt.
   session.addListener(() => {

@@ -8,6 +8,7 @@ export const TOKENS_KEY = "session-tokens";
 /** Holds the tokens of the signed-in user and mirrors them to secure storage. */
 export class Session {
   private tokens: Tokens | null = null;
+  private isInitialized = false;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly storage: SecureStorage) {}
@@ -23,6 +24,8 @@ export class Session {
 
   async restoreTokens(): Promise<void> {
     const storedTokens = await this.storage.getItem(TOKENS_KEY);
+    // The app and the background task both call this, and memory is never older than storage.
+    if (this.isInitialized) return;
     this.publishTokens(storedTokens ? JSON.parse(storedTokens) : null);
   }
 
@@ -37,6 +40,7 @@ export class Session {
   }
 
   private publishTokens(tokens: Tokens | null): void {
+    this.isInitialized = true;
     this.tokens = tokens;
     for (const listener of this.listeners) listener();
   }

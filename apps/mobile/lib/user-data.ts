@@ -10,11 +10,15 @@ const DEVICE_SETTING_KEYS = [LANGUAGE_KEY];
 export async function clearUserData({
   services,
   queryClient,
+  pushGateway,
 }: Runtime): Promise<void> {
   queryClient.clear();
   await Promise.all([
     clearAsyncStorage(),
     services.secureStorage.removeAllItems(),
+    services.fileStore.deleteAllFiles(),
+    services.notifier.dismissAllNotifications(),
+    pushGateway.unregister(),
   ]);
 }
 

@@ -1,39 +1,39 @@
 import { useTranslation } from "react-i18next";
 
+import { ThresholdLink } from "@/components/alerts/threshold-link";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
-import { Card } from "@/components/ui/card";
-import { IconDisc } from "@/components/ui/icon-disc";
-import { ListItem } from "@/components/ui/list-item";
-import { useFormatter } from "@/lib/format";
 import { useApi } from "@/lib/runtime";
 
+import { DeleteAccountButton } from "./_/delete-account-button";
+import { ExportSection } from "./_/export-section";
 import { LanguageSection } from "./_/language-section";
+import { PrivacySection } from "./_/privacy-section";
+import { ProfileCard } from "./_/profile-card";
+import { SecuritySection } from "./_/security-section";
 import { SignOutButton } from "./_/sign-out-button";
 
 export function AccountScreen() {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const accountQuery = useApi().useQuery("get", "/account");
   return (
     <Screen isMainTab title={t("account.title")}>
       <ScrollContent isRefreshable>
         <QueryState isInline query={accountQuery}>
           {account => (
-            <Card>
-              <ListItem
-                leading={<IconDisc name="person" />}
-                title={account.email}
-                description={t("account.memberSince", {
-                  month: formatter.formatDate(account.created_at, "monthYear"),
-                })}
-              />
-            </Card>
+            <>
+              <ProfileCard account={account} />
+              <ThresholdLink />
+              <SecuritySection account={account} />
+            </>
           )}
         </QueryState>
         <LanguageSection />
+        <PrivacySection />
+        <ExportSection />
         <SignOutButton />
+        <DeleteAccountButton />
       </ScrollContent>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { ScrollContent } from "@/components/screen/scroll-content";
 import { LinkCard } from "@/components/ui/link-card";
 import { useApi } from "@/lib/runtime";
 
+import { AlertBell } from "./_/alert-bell";
 import { PriceCard } from "./_/price-card";
 import { SupplyList } from "./_/supply-list";
 import { Welcome } from "./_/welcome";
@@ -16,7 +17,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const summaryQuery = useApi().useQuery("get", "/summary");
   return (
-    <Screen isMainTab title="Tarifaro">
+    <Screen isMainTab title="Tarifaro" action={<AlertBell />}>
       <ScrollContent isRefreshable>
         <QueryState isInline query={summaryQuery}>
           {({ supplies }) =>

@@ -9,6 +9,7 @@ import { SocialDiscountScreen } from "@/app/social-discount";
 import { SupplyScreen } from "@/app/supply";
 import { AddSupplyScreen } from "@/app/supply-form/add";
 import { EditSupplyScreen } from "@/app/supply-form/edit";
+import { useAlertDelivery } from "@/lib/alerts/use-alert-delivery";
 import { useIsSignedIn } from "@/lib/runtime";
 import { useColors } from "@/lib/theme/use-colors";
 
@@ -32,6 +33,12 @@ const FEATURE_SCREENS = {
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+/** The bottom of the stack, so it stays mounted for the whole session. */
+function MainScreen() {
+  useAlertDelivery();
+  return <MainTabs />;
+}
+
 export function RootNavigator() {
   const isSignedIn = useIsSignedIn();
   const { background } = useColors();
@@ -45,7 +52,7 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? (
           <>
-            <Stack.Screen name="Main" component={MainTabs} />
+            <Stack.Screen name="Main" component={MainScreen} />
             <Stack.Screen name="Supply" component={SupplyScreen} />
             <Stack.Screen name="AddSupply" component={AddSupplyScreen} />
             <Stack.Screen name="EditSupply" component={EditSupplyScreen} />

@@ -1,6 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -10,8 +9,7 @@ import { BrandMark } from "@/components/brand-mark";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/lib/theme/use-colors";
 
-import { CodeForm } from "./_/code-form";
-import { EmailForm } from "./_/email-form";
+import { SignInSteps } from "./_/sign-in-steps";
 
 // Keeps the submit button visible above the keyboard.
 const KEYBOARD_OFFSET = 110;
@@ -20,14 +18,6 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const [email, setEmail] = useState("");
-  const [isCodeSent, setIsCodeSent] = useState(false);
-
-  function showCodeForm(sentTo: string): void {
-    setEmail(sentTo);
-    setIsCodeSent(true);
-  }
-
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
@@ -55,11 +45,7 @@ export function SignInScreen() {
         className="-mt-7 gap-4 rounded-t-[28px] bg-card p-6"
         style={{ paddingBottom: insets.bottom + 32 }}
       >
-        {isCodeSent ? (
-          <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
-        ) : (
-          <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
-        )}
+        <SignInSteps />
         <Text variant="caption" className="text-center">
           {t("signIn.independence")}
         </Text>

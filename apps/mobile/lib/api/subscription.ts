@@ -1,7 +1,10 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
-import type { Runtime } from "@/lib/runtime";
 import type { Socket } from "@/lib/service-types/socket";
+import type { Services } from "@/lib/services";
+import type { Session } from "@/lib/session";
+
+import type { ApiClient } from "./client";
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const NOT_FOUND_CLOSE_CODE = 4404;
@@ -10,7 +13,11 @@ const MAX_RETRY_DELAY_MS = 30_000;
 // The server sends a heartbeat every 30 seconds.
 const IDLE_TIMEOUT_MS = 75_000;
 
-export type ApiConnection = Pick<Runtime, "services" | "session" | "client">;
+export type ApiConnection = {
+  services: Services;
+  session: Session;
+  client: ApiClient;
+};
 
 type SubscriptionHandlers<Message> = {
   /** Runs on every connection. Messages are not replayed, so refetch here. */

@@ -1,6 +1,7 @@
 export const account = {
   title: "Account",
   memberSince: "With Tarifaro since {{month}}",
+  linkedProviders: { google: "Linked to Google", apple: "Linked to Apple" },
   language: "Language",
   signOut: {
     action: "Sign out",

@@ -15,7 +15,16 @@ export const signIn = {
   submit: "Sign in",
   resendCode: "Resend code",
   changeEmail: "Change email",
+  or: "or",
+  providers: { google: "Continue with Google", apple: "Continue with Apple" },
   errors: {
+    id_token_invalid:
+      "We couldn't confirm who you are. Try again, or sign in with your email.",
+    provider_unavailable:
+      "That service isn't responding right now. Try later, or sign in with your email.",
+    email_not_verified:
+      "That account doesn't prove that the email is yours. Enter it above and sign in with a code.",
+    challenge_expired: "That took too long. Go back and sign in again.",
     code_incorrect: "That code isn't right.",
     code_expired:
       "The code has expired or was already used. Ask for a new one.",

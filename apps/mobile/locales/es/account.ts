@@ -1,6 +1,7 @@
 export const account = {
   title: "Cuenta",
   memberSince: "En Tarifaro desde {{month}}",
+  linkedProviders: { google: "Vinculada a Google", apple: "Vinculada a Apple" },
   language: "Idioma",
   signOut: {
     action: "Cerrar sesión",

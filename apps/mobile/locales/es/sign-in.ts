@@ -15,7 +15,17 @@ export const signIn = {
   submit: "Entrar",
   resendCode: "Reenviar código",
   changeEmail: "Cambiar correo",
+  or: "o",
+  providers: { google: "Continuar con Google", apple: "Continuar con Apple" },
   errors: {
+    id_token_invalid:
+      "No hemos podido comprobar tu identidad. Inténtalo de nuevo o entra con tu correo.",
+    provider_unavailable:
+      "Ese servicio no responde ahora mismo. Inténtalo más tarde o entra con tu correo.",
+    email_not_verified:
+      "Esa cuenta no nos garantiza que el correo sea tuyo. Escríbelo arriba y entra con un código.",
+    challenge_expired:
+      "Ha pasado demasiado tiempo. Vuelve atrás y entra de nuevo.",
     code_incorrect: "Ese código no es correcto.",
     code_expired: "El código ha caducado o ya se ha usado. Pide uno nuevo.",
     sign_in_locked:

@@ -4,20 +4,15 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createErrorResponse } from "@/dev/in-memory-api";
 import { QUERY_CACHE_KEY } from "@/lib/query-cache";
 import { TOKENS } from "@/tests/support/factories";
-import { fillField, pressControl, renderApp } from "@/tests/support/render-app";
+import { pressControl, renderApp } from "@/tests/support/render-app";
+import { submitCode, submitEmail } from "@/tests/support/sign-in";
 
 async function requestCode(routes) {
   await renderApp({
     isSignedIn: false,
     routes: { "POST /auth/email-codes": null, ...routes },
   });
-  await fillField("Correo electrónico", "casa@example.com");
-  await pressControl("Enviarme un código");
-}
-
-async function submitCode() {
-  await fillField("Código de 6 cifras", "654321");
-  await pressControl("Entrar");
+  await submitEmail();
 }
 
 async function signOut() {

@@ -7,17 +7,16 @@ import { Session } from "@/lib/session";
 import { TOKENS } from "./factories";
 
 /** Builds a signed-in ApiConnection on an in-memory API and a fake socket server. */
-export async function createConnection(routes = {}, extraServices = {}) {
+export async function createConnection(routes = {}) {
   const api = new InMemoryApi(routes);
   const server = new FakeSocketServer();
   const services = {
     apiUrl: "https://api.test",
     fetch: api.fetch,
     openSocket: server.openSocket,
-    ...extraServices,
   };
   const session = new Session(fakeSecureStorage);
   await session.saveTokens(TOKENS);
   const client = createApiClient(services, session);
-  return { api, server, connection: { services, session, client } };
+  return { server, connection: { services, session, client } };
 }

@@ -8,16 +8,20 @@ import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { Text } from "@/components/ui/text";
+import type { Schemas } from "@/lib/api/types";
 import { useLanguage } from "@/lib/i18n";
-import { useApi, useRuntime } from "@/lib/runtime";
+import { useApi } from "@/lib/runtime";
 import { showToast } from "@/lib/toast";
 
-type CodeFormProps = { email: string; onChangeEmail: () => void };
+type CodeFormProps = {
+  email: string;
+  onResult: (result: Schemas["SignInResult"]) => Promise<void>;
+  onChangeEmail: () => void;
+};
 
-export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
+export function CodeForm({ email, onResult, onChangeEmail }: CodeFormProps) {
   const { t } = useTranslation();
   const locale = useLanguage();
-  const { session } = useRuntime();
   const form = useForm({
     resolver: zodResolver(
       z.object({
@@ -30,7 +34,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
     defaultValues: { code: "" },
   });
   const signIn = useApi().useMutation("post", "/auth/sessions", {
-    onSuccess: tokens => session.saveTokens(tokens),
+    onSuccess: onResult,
   });
   const resendCode = useApi().useMutation("post", "/auth/email-codes", {
     onMutate: () => signIn.reset(),
@@ -40,7 +44,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps) {
     },
   });
   const submitCode = form.handleSubmit(({ code }) =>
-    signIn.mutate({ body: { email, code } }),
+    signIn.mutate({ body: { email, code, locale } }),
   );
 
   return (
