@@ -1,8 +1,11 @@
 from typing import Any
 
-import environ
+from celery.schedules import crontab as _crontab
 
-_env = environ.Env()
-
-_BEAT_SCHEDULE: dict[str, Any] = {}
-_THROTTLE_RATES: dict[str, str] = {}
+_BEAT_SCHEDULE: dict[str, Any] = {
+    "delete-expired-bill-drafts": {
+        "task": "tarifaro.bills.tasks.delete_expired_drafts",
+        "schedule": _crontab(minute=25),
+    },
+}
+_THROTTLE_RATES: dict[str, str] = {"bills": "240/min", "bill_files": "60/min"}

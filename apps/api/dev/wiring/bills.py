@@ -2,6 +2,7 @@ from datetime import datetime
 
 from django.urls import URLPattern, URLResolver
 
+from dev.demo.bills import seed_bills
 from tarifaro.accounts.models import User
 
 # Served under /fakes/.
@@ -10,6 +11,7 @@ urlpatterns: list[URLPattern | URLResolver] = []
 
 def seed_once(user: User, now: datetime) -> None:
     """Runs once, after the demo user's supplies are seeded."""
+    seed_bills(user, now)
 
 
 def seed_on_start(now: datetime) -> None:

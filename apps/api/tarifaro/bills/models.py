@@ -4,6 +4,7 @@ from typing import Any
 from django.conf import settings
 from django.db import models
 
+from tarifaro.bills.documents.content import FILE_EXTENSIONS, MAX_SCANNED_PAGE_COUNT
 from tarifaro.core.constraints import build_range_constraint
 from tarifaro.core.models import UuidModel
 from tarifaro.supplies.models import Supply
@@ -24,6 +25,10 @@ class StoredDocument(UuidModel):
     class Meta:
         abstract = True
 
+    def read_file(self) -> bytes:
+        with self.file.open("rb") as file:
+            return file.read()
+
 
 class BillDraft(StoredDocument):
     """What was read from a QR code or a file, until the user confirms it."""
@@ -40,6 +45,10 @@ class BillDraft(StoredDocument):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def scanned_page_count(self) -> int:
+        return min(self.page_count, MAX_SCANNED_PAGE_COUNT)
 
 
 class Bill(StoredDocument):
@@ -108,3 +117,10 @@ class Bill(StoredDocument):
     @property
     def day_count(self) -> int:
         return (self.period_end - self.first_day).days + 1
+
+    @property
+    def file_name(self) -> str | None:
+        """The name under which the file is downloaded."""
+        if not self.file:
+            return None
+        return f"factura-{self.period_end}.{FILE_EXTENSIONS[self.content_type]}"

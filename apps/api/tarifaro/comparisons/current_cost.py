@@ -30,7 +30,7 @@ class CurrentCost:
 def calculate_current_cost(household: Household[Scenario]) -> CurrentCost:
     scenario = household.scenario
     offer = load_current_offer(household.supply)
-    if household.supply.has_solar and household.window and not scenario.has_export:
+    if lacks_export_readings(household):
         return CurrentCost(offer, MissingData.EXPORT_READINGS)
     if offer is None:
         return CurrentCost(offer, MissingData.CURRENT_TARIFF)
@@ -50,6 +50,14 @@ def calculate_current_cost(household: Household[Scenario]) -> CurrentCost:
         monthly_eur=monthly_eur,
         last_month=find_last_complete_month(scenario, monthly_eur),
     )
+
+
+def lacks_export_readings(household: Household[Scenario]) -> bool:
+    if household.window is None:
+        return False
+    if household.scenario.has_export:
+        return household.window.estimated_hour_count > 0
+    return household.supply.has_solar
 
 
 def load_current_offer(supply: Supply) -> TariffOffer | None:

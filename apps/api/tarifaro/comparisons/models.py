@@ -25,6 +25,8 @@ class Comparison(UuidModel):
     missing_data = models.CharField(max_length=30, choices=MissingData, blank=True)
     window_start = models.DateField(null=True)
     window_end = models.DateField(null=True)
+    # Some hours of the window come from bills.
+    has_estimates = models.BooleanField(default=False)
     current_annual_eur = models.FloatField(null=True)
     best_saving_eur = models.FloatField(null=True)
     last_month = models.DateField(null=True)

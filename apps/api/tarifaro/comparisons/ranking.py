@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from tarifaro.bills.selectors import find_running_penalty_end
 from tarifaro.comparisons.badges import list_badges
 from tarifaro.comparisons.current_cost import CurrentCost, calculate_current_cost
 from tarifaro.comparisons.eligibility import list_eligible_offers
@@ -35,6 +36,7 @@ def compare_offers(supply: Supply, prices: PriceSnapshot) -> ComparisonResult:
         last_month=current.last_month,
         reason=explain_best_offer(results, household.scenario) if results else None,
         rates_expired_on=household.rates_expired_on,
+        penalty_end=find_running_penalty_end(supply, prices.today),
         results=results,
         unpriced_offers=[
             UnpricedOffer(offer.id, offer.name, offer.supplier_name or "", "market_prices_missing")

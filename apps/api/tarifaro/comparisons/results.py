@@ -51,6 +51,8 @@ class Window:
     start: date
     end: date
     hour_count: int
+    # How many of `hour_count` come from bills and not from the meter.
+    estimated_hour_count: int
     covered_days: float
     annual_kwh: float
     is_partial: bool
@@ -60,6 +62,7 @@ class Window:
 class GasYear:
     annual_kwh: float
     gas_toll_band: GasBand
+    is_from_bills: bool
 
 
 @dataclass(frozen=True)
@@ -107,5 +110,7 @@ class ComparisonResult:
     last_month: MonthCost | None = None
     reason: Reason | None = None
     rates_expired_on: date | None = None
+    # The last day on which leaving the current contract is penalized, if that is still ahead.
+    penalty_end: date | None = None
     results: list[RankedOffer] = field(default_factory=list)
     unpriced_offers: list[UnpricedOffer] = field(default_factory=list)

@@ -14,6 +14,7 @@ def run_comparison(supply: Supply, prices: PriceSnapshot) -> ComparisonResult:
         "missing_data": result.missing_data or "",
         "window_start": result.window and result.window.start,
         "window_end": result.window and result.window.end,
+        "has_estimates": bool(result.window and result.window.estimated_hour_count),
         "current_annual_eur": result.current_annual_eur,
         "best_saving_eur": result.best_saving_eur,
         "last_month": result.last_month and result.last_month.month,

@@ -25,6 +25,7 @@ class SupplySummary:
     postcode: str
     tariff_name: str | None
     missing_data: MissingData | None
+    has_estimates: bool
     last_month: date | None
     last_month_eur: float | None
     current_annual_eur: float | None
@@ -69,6 +70,7 @@ def summarize_comparison(comparison: Comparison) -> SupplySummary:
         postcode=supply.postcode,
         tariff_name=supply.current_tariff.name if supply.current_tariff else None,
         missing_data=MissingData(comparison.missing_data) if comparison.missing_data else None,
+        has_estimates=comparison.has_estimates,
         last_month=comparison.last_month,
         last_month_eur=comparison.last_month_eur,
         current_annual_eur=comparison.current_annual_eur,

@@ -1,0 +1,118 @@
+"""Reads the lines that multiply a quantity by a unit price, and checks each against its amount."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from tarifaro.bills.extraction.text.patterns import (
+    AMOUNT,
+    DATE_RANGE,
+    DAYS,
+    KW,
+    KWH,
+    NUMBER,
+    parse_decimal,
+    parse_number,
+    remove_uncertainty_marks,
+)
+from tarifaro.pricing.money import DAYS_PER_YEAR, MONTHS_PER_YEAR
+
+PRICE_PER = rf"({NUMBER}) ?(?:eur)? ?/ ?\(?"
+DAY_COUNT = rf"(?<![\d.,/])(\d{{1,3}})(?:/36[56]\)?)? {DAYS}"
+OTHER_ITEMS = (
+    r"impuesto|impost|impto|hidrocarbur|descuento|descompte|\bdto\b|bono social|excedent"
+    r"|compensaci|alquiler|lloguer|margen|precio medio|coste medio|servicio|mantenimiento"
+)
+DAYS_PER_PRICE_UNIT = {r"\ban[oy]\b": DAYS_PER_YEAR, r"\bmes\b": DAYS_PER_YEAR / MONTHS_PER_YEAR}
+ROUNDING_TOLERANCE_EUR = 0.011
+
+
+@dataclass(frozen=True)
+class Charge:
+    """`quantity` is in kWh, kW or days. `price` is per kWh, per kW and day, or per day."""
+
+    line: str
+    quantity: float
+    price: float
+
+
+def list_energy_charges(text: str) -> list[Charge]:
+    return list_charges(text, r"kwh.*/ ?kwh", parse_energy_charge)
+
+
+def list_power_charges(text: str) -> list[Charge]:
+    return list_charges(text, r"kw\b.*/ ?\(?kw(?!h)", parse_power_charge)
+
+
+def list_fixed_term_charges(text: str) -> list[Charge]:
+    return list_charges(text, r"term\w+ fi[jx].*/ ?(?:dia|mes)", parse_fixed_term_charge)
+
+
+def list_charges(
+    text: str, line_pattern: str, parse_charge: Callable[[str], Charge | None]
+) -> list[Charge]:
+    """Return none if one line is unreadable, since the rest would give a wrong total."""
+    charges = [
+        parse_charge(line)
+        for line in list_labelled_lines(text)
+        if re.search(line_pattern, line) and not re.search(OTHER_ITEMS, line)
+    ]
+    return [] if None in charges else list(filter(None, charges))
+
+
+def list_labelled_lines(text: str) -> list[str]:
+    """Prefix each line of an item that is split by dates with the heading above it."""
+    lines, heading = [], ""
+    for line in text.splitlines():
+        if re.match(f"(?:periodo )?{DATE_RANGE}", line):
+            lines.append(f"{heading} {line}")
+        else:
+            lines.append(line)
+            heading = "" if re.search(NUMBER, line) else line
+    return lines
+
+
+def parse_energy_charge(line: str) -> Charge | None:
+    match = search_line(f"{KWH} ?[x*a]? ?-?{PRICE_PER}kwh", line)
+    if not match or not matches_amount(line, match[2], parse_number(match[1])):
+        return None
+    return Charge(line, parse_number(match[1]), parse_decimal(match[2]))
+
+
+def parse_power_charge(line: str) -> Charge | None:
+    power, days = search_line(KW, line), search_line(DAY_COUNT, line)
+    price = search_line(f"{PRICE_PER}kw", line)
+    if not (power and days and price):
+        return None
+    power_kw, unit_days = parse_decimal(power[1]), get_days_per_price_unit(line)
+    if not matches_amount(line, price[1], power_kw * int(days[1]) / unit_days):
+        return None
+    return Charge(line, power_kw, round(parse_decimal(price[1]) / unit_days, 8))
+
+
+def parse_fixed_term_charge(line: str) -> Charge | None:
+    days, price = search_line(DAY_COUNT, line), search_line(f"{PRICE_PER}(?:dia|mes)", line)
+    unit_days = get_days_per_price_unit(line)
+    if not (days and price and matches_amount(line, price[1], int(days[1]) / unit_days)):
+        return None
+    return Charge(line, int(days[1]), round(parse_decimal(price[1]) / unit_days, 8))
+
+
+def search_line(pattern: str, line: str) -> re.Match[str] | None:
+    """Match uncertain numbers too, which `matches_amount` then has to confirm."""
+    return re.search(pattern, remove_uncertainty_marks(line))
+
+
+def get_days_per_price_unit(line: str) -> float:
+    return next((days for unit, days in DAYS_PER_PRICE_UNIT.items() if re.search(unit, line)), 1)
+
+
+def matches_amount(line: str, price_text: str, multiplier: float) -> bool:
+    """Tell whether the line's amount, if it prints one, is `price_text` times `multiplier`."""
+    amounts = re.findall(rf"({AMOUNT})(?! ?(?:eur)? ?/)", remove_uncertainty_marks(line))
+    if not amounts:
+        return "?" not in line
+    decimal_count = max(len(re.split("[.,]", price_text)[-1]), 3)
+    tolerance_eur = ROUNDING_TOLERANCE_EUR + multiplier * 10**-decimal_count
+    expected_eur = parse_decimal(price_text) * multiplier
+    return any(abs(parse_number(amount) - expected_eur) <= tolerance_eur for amount in amounts)
