@@ -1,3 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BillTotalCard } from "@/components/bills/bill-total-card";
+import { EmptyState } from "@/components/empty-state";
+import { QueryState } from "@/components/query-state";
+import { ListContent } from "@/components/screen/list-content";
+import { Button } from "@/components/ui/button";
+import { useBillsQuery } from "@/lib/bills";
+import { useSupply } from "@/lib/supply";
+
+import { BillCard } from "./_/bill-card";
+
 export function BillsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const supply = useSupply();
+  const billsQuery = useBillsQuery(supply.id);
+  const addButton = (
+    <Button
+      needsServer
+      icon="add"
+      label={t("bills.add")}
+      onPress={() => navigation.navigate("BillImport", { supplyId: supply.id })}
+    />
+  );
+  return (
+    <QueryState query={billsQuery}>
+      {bills => (
+        <ListContent
+          data={bills}
+          keyExtractor={bill => bill.id}
+          renderItem={({ item }) => <BillCard bill={item} />}
+          ListHeaderComponent={
+            bills[0] && (
+              <View className="gap-3 pb-3">
+                <BillTotalCard bill={bills[0]} label={t("bills.latest")} />
+                {addButton}
+              </View>
+            )
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="receipt-outline"
+              title={t("bills.empty.title")}
+              message={t(`bills.empty.${supply.kind}`)}
+            >
+              {addButton}
+            </EmptyState>
+          }
+        />
+      )}
+    </QueryState>
+  );
 }

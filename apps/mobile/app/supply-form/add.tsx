@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
+import { BillSources } from "@/components/bills/bill-sources";
 import { Screen } from "@/components/screen/screen";
+import { Text } from "@/components/ui/text";
 import { useApi } from "@/lib/runtime";
 
 import { EMPTY_VALUES } from "./_/form-values";
@@ -23,6 +25,10 @@ export function AddSupplyScreen({ navigation }: ScreenProps<"AddSupply">) {
           createSupply.mutateAsync({ body: buildCreateBody(values) })
         }
       >
+        <BillSources />
+        <Text variant="heading" role="heading" className="pt-2">
+          {t("supply.form.manual")}
+        </Text>
         <KindField />
         <SupplySections isNew />
       </SupplyForm>

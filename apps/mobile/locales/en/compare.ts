@@ -14,6 +14,18 @@ export const compare = {
     "You already have the best tariff: none of these offers would cost you less.",
   basis_one: "{{count}} offer · {{hours}} hours from your meter",
   basis_other: "{{count}} offers · {{hours}} hours from your meter",
+  billBasis_one: "{{count}} offer · {{consumption}} a year by your bills",
+  billBasis_other: "{{count}} offers · {{consumption}} a year by your bills",
+  gasBillBasis:
+    "{{consumption}} a year by your bills · consumption band {{band}}",
+  estimated: "Estimate",
+  estimatedHint:
+    "We spread your kWh over the hours like an average home. Your meter is more exact.",
+  partlyEstimatedHint: "We estimate another {{hours}} hours from your bills.",
+  penalty:
+    "You have an exit penalty until {{date}}. Switching earlier may cost you a fee, which we don't take off the saving.",
+  addBill: "Scan or upload a bill",
+  linkMeter: "Connect my meter",
   partialData: "Partial data",
   partialDataHint:
     "We work out the year from {{days}} days. Twelve months give a more reliable result.",
@@ -83,7 +95,7 @@ export const compare = {
     annual_gas_kwh: {
       title: "We need your annual gas consumption",
       message:
-        "Gas use differs a lot between winter and summer, so we need a whole year's kWh.",
+        "Gas use differs a lot between winter and summer, so we need a whole year's kWh. Enter them, or add the last 12 months' bills under Bills.",
       action: "Add my consumption",
     },
     market_prices: {

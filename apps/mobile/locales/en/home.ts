@@ -6,25 +6,26 @@ export const home = {
   tariffUnknown: "Tariff not set",
   typedPrices: "Prices from your bill",
   monthCost: "Cost in {{month}}",
+  estimatedMonthCost: "Estimate for {{month}}",
   saving: "You can save",
   alreadyBest: "Already the best",
   welcome: {
     title: "Are you overpaying for electricity or gas?",
-    message: "Find out from what you really use.",
+    message: "Find out in a minute with your latest bill.",
     addFirst: "Add your first supply",
   },
   steps: {
-    provide: {
-      title: "Upload your consumption",
-      description: "With the file from your distributor",
+    scan: {
+      title: "Scan your bill",
+      description: "We read your details from its QR code",
     },
     compare: {
       title: "Compare hour by hour",
       description: "Every offer, with what you really use",
     },
-    decide: {
-      title: "You decide",
-      description: "We never switch your supplier",
+    alert: {
+      title: "We let you know",
+      description: "When a better tariff appears",
     },
   },
 };

@@ -33,6 +33,7 @@ export const supply = {
     electricity: "Electricity",
   },
   form: {
+    manual: "Or type the details",
     kind: "Supply type",
     alias: "Name",
     aliasPlaceholder: "Home",

@@ -14,6 +14,19 @@ export const compare = {
     "Ya tienes la mejor tarifa: ninguna de estas ofertas te saldría más barata.",
   basis_one: "{{count}} oferta · {{hours}} horas de tu contador",
   basis_other: "{{count}} ofertas · {{hours}} horas de tu contador",
+  billBasis_one: "{{count}} oferta · {{consumption}} al año según tus facturas",
+  billBasis_other:
+    "{{count}} ofertas · {{consumption}} al año según tus facturas",
+  gasBillBasis:
+    "{{consumption}} al año según tus facturas · tramo de consumo {{band}}",
+  estimated: "Estimación",
+  estimatedHint:
+    "Repartimos tus kWh por horas como en un hogar medio. Con tu contador es más exacto.",
+  partlyEstimatedHint: "Otras {{hours}} horas las estimamos con tus facturas.",
+  penalty:
+    "Tienes permanencia hasta el {{date}}. Si cambias antes pueden cobrarte una penalización, que no restamos del ahorro.",
+  addBill: "Escanear o subir una factura",
+  linkMeter: "Conectar mi contador",
   partialData: "Datos parciales",
   partialDataHint:
     "Calculamos el año a partir de {{days}} días. Con 12 meses el resultado es más fiable.",
@@ -83,7 +96,7 @@ export const compare = {
     annual_gas_kwh: {
       title: "Falta tu consumo anual de gas",
       message:
-        "El gas cambia mucho entre invierno y verano, así que necesitamos los kWh de un año entero.",
+        "El gas cambia mucho entre invierno y verano, así que necesitamos los kWh de un año entero. Escríbelos, o añade en Facturas las de los últimos 12 meses.",
       action: "Indicar mi consumo",
     },
     market_prices: {

@@ -6,25 +6,26 @@ export const home = {
   tariffUnknown: "Tarifa sin indicar",
   typedPrices: "Precios de tu factura",
   monthCost: "Coste de {{month}}",
+  estimatedMonthCost: "Estimado en {{month}}",
   saving: "Puedes ahorrar",
   alreadyBest: "Ya es la mejor",
   welcome: {
     title: "¿Pagas de más por la luz o el gas?",
-    message: "Compruébalo con tu consumo real.",
+    message: "Compruébalo en un minuto con tu última factura.",
     addFirst: "Añade tu primer suministro",
   },
   steps: {
-    provide: {
-      title: "Sube tu consumo",
-      description: "Con el archivo de tu distribuidora",
+    scan: {
+      title: "Escanea tu factura",
+      description: "Leemos tus datos del código QR",
     },
     compare: {
       title: "Compara hora a hora",
       description: "Cada oferta, con tu consumo real",
     },
-    decide: {
-      title: "Tú decides",
-      description: "Nunca te cambiamos de compañía",
+    alert: {
+      title: "Te avisamos",
+      description: "Cuando aparezca una tarifa mejor",
     },
   },
 };

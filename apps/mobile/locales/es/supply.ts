@@ -33,6 +33,7 @@ export const supply = {
     electricity: "Luz",
   },
   form: {
+    manual: "O escribe los datos",
     kind: "Tipo de suministro",
     alias: "Nombre",
     aliasPlaceholder: "Casa",

@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { LinkMeterButton } from "@/components/link-meter-button";
 import { Button } from "@/components/ui/button";
 import { ListItem } from "@/components/ui/list-item";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
+import { useSupply } from "@/lib/supply";
 
 type RankingFooterProps = { comparison: Schemas["ComparisonResult"] };
 
@@ -15,6 +17,7 @@ export function RankingFooter({ comparison }: RankingFooterProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const supply = useSupply();
   return (
     <View className="gap-3 pt-3">
       {comparison.unpriced_offers.length > 0 && (
@@ -37,6 +40,7 @@ export function RankingFooter({ comparison }: RankingFooterProps) {
         {comparison.rates_expired_on &&
           ` ${t("compare.ratesExpired", { date: formatter.formatDate(comparison.rates_expired_on) })}`}
       </Text>
+      {comparison.window && <LinkMeterButton supply={supply} />}
       {comparison.window && (
         <Button
           needsServer

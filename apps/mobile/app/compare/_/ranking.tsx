@@ -7,6 +7,7 @@ import { ListContent } from "@/components/screen/list-content";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
+import { useFormatter } from "@/lib/format";
 import { useSupply } from "@/lib/supply";
 
 import { type Filter, filterOffers, listFiltersWithResults } from "./filters";
@@ -19,6 +20,7 @@ type RankingProps = { comparison: Schemas["ComparisonResult"] };
 
 export function Ranking({ comparison }: RankingProps) {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const supply = useSupply();
   const [selectedFilter, setSelectedFilter] = useState<Filter>("all");
   const filters = listFiltersWithResults(comparison.results);
@@ -37,6 +39,15 @@ export function Ranking({ comparison }: RankingProps) {
             <VerdictCard comparison={comparison} bestOffer={bestOffer} />
             {comparison.missing_data && (
               <MissingDataPrompt missingData={comparison.missing_data} />
+            )}
+            {comparison.penalty_end && (
+              <Notice
+                tone="warning"
+                icon="lock-closed-outline"
+                message={t("compare.penalty", {
+                  date: formatter.formatDate(comparison.penalty_end),
+                })}
+              />
             )}
             {supply.social_discount !== "" && (
               <Notice

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { RecentLevelNote } from "@/components/offers/recent-level-note";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { MainFigure } from "@/components/ui/main-figure";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { roundSaving } from "@/lib/savings";
+
+import { ComparisonBasis } from "./comparison-basis";
 
 type VerdictCardProps = {
   comparison: Schemas["ComparisonResult"];
@@ -73,34 +73,20 @@ export function VerdictCard({ comparison, bestOffer }: VerdictCardProps) {
       <RecentLevelNote offer={bestOffer} />
       {gasYear && (
         <Text variant="caption" className="text-brand-muted">
-          {t("compare.gasBasis", {
-            consumption: formatter.formatQuantity(gasYear.annual_kwh, "kWh"),
-            band: gasYear.gas_toll_band.replace("rl", "RL."),
-          })}
+          {t(
+            gasYear.is_from_bills ? "compare.gasBillBasis" : "compare.gasBasis",
+            {
+              consumption: formatter.formatQuantity(gasYear.annual_kwh, "kWh"),
+              band: gasYear.gas_toll_band.replace("rl", "RL."),
+            },
+          )}
         </Text>
       )}
       {window && (
-        <Text variant="caption" className="text-brand-muted">
-          {t("compare.basis", {
-            count: comparison.results.length,
-            hours: formatter.formatNumber(window.hour_count),
-          })}
-          {"\n"}
-          {t("common.dateRange", {
-            start: formatter.formatDate(window.start),
-            end: formatter.formatDate(window.end),
-          })}
-        </Text>
-      )}
-      {window?.is_partial && (
-        <View className="items-start gap-1">
-          <Badge tone="warning" label={t("compare.partialData")} />
-          <Text variant="caption" className="text-brand-muted">
-            {t("compare.partialDataHint", {
-              days: formatter.formatNumber(window.covered_days),
-            })}
-          </Text>
-        </View>
+        <ComparisonBasis
+          window={window}
+          offerCount={comparison.results.length}
+        />
       )}
     </Card>
   );

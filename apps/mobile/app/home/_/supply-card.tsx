@@ -45,12 +45,17 @@ export function SupplyCard({ supply }: SupplyCardProps) {
         <View className="flex-row gap-2">
           {supply.last_month && supply.last_month_eur !== null && (
             <StatTile
-              label={t("home.monthCost", {
-                month: formatter.formatDate(
-                  supply.last_month,
-                  "shortMonthYear",
-                ),
-              })}
+              label={t(
+                supply.has_estimates
+                  ? "home.estimatedMonthCost"
+                  : "home.monthCost",
+                {
+                  month: formatter.formatDate(
+                    supply.last_month,
+                    "shortMonthYear",
+                  ),
+                },
+              )}
               value={formatter.formatEuros(supply.last_month_eur, 2)}
             />
           )}

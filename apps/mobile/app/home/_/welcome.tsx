@@ -6,13 +6,13 @@ import { BrandMark } from "@/components/brand-mark";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconDisc } from "@/components/ui/icon-disc";
+import { LinkCard } from "@/components/ui/link-card";
 import { ListItem } from "@/components/ui/list-item";
 import { Text } from "@/components/ui/text";
 
 const STEPS = [
-  { key: "provide", icon: "document-text-outline" },
   { key: "compare", icon: "swap-horizontal-outline" },
-  { key: "decide", icon: "shield-checkmark-outline" },
+  { key: "alert", icon: "notifications-outline" },
 ] as const;
 
 export function Welcome() {
@@ -41,6 +41,12 @@ export function Welcome() {
           onPress={() => navigation.navigate("AddSupply")}
         />
       </Card>
+      <LinkCard
+        icon="qr-code-outline"
+        title={t("home.steps.scan.title")}
+        description={t("home.steps.scan.description")}
+        onPress={() => navigation.navigate("BillScan", {})}
+      />
       {STEPS.map(({ key, icon }) => (
         <Card key={key}>
           <ListItem

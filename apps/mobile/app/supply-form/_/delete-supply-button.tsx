@@ -1,11 +1,8 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { IconButton } from "@/components/ui/icon-button";
-import { useApi } from "@/lib/runtime";
-import { showToast } from "@/lib/toast";
-import { useIsOnline } from "@/lib/use-is-online";
+import { DeleteButton } from "@/components/delete-button";
+import { getSupplyBillsDirectory } from "@/lib/bills";
+import { useApi, useServices } from "@/lib/runtime";
 
 type DeleteSupplyButtonProps = { supplyId: string; onDeleted: () => void };
 
@@ -14,34 +11,19 @@ export function DeleteSupplyButton({
   onDeleted,
 }: DeleteSupplyButtonProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deleteSupply = useApi().useMutation("delete", "/supplies/{supply_id}", {
-    onSuccess: () => {
-      showToast(t("supply.delete.done"));
-      onDeleted();
-    },
-  });
+  const { fileStore } = useServices();
+  const request = useApi().useMutation("delete", "/supplies/{supply_id}");
+
+  async function deleteSupply(): Promise<void> {
+    await request.mutateAsync({ params: { path: { supply_id: supplyId } } });
+    await fileStore.deleteDirectory(getSupplyBillsDirectory(supplyId));
+  }
+
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        label={t("supply.delete.action")}
-        disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming && !deleteSupply.isSuccess}
-        title={t("supply.delete.title")}
-        message={t("supply.delete.message")}
-        confirmLabel={t("common.delete")}
-        onConfirm={() =>
-          deleteSupply.mutate({ params: { path: { supply_id: supplyId } } })
-        }
-        onCancel={() => setIsConfirming(false)}
-        isLoading={deleteSupply.isPending}
-        error={deleteSupply.error}
-      />
-    </>
+    <DeleteButton
+      texts={t("supply.delete", { returnObjects: true })}
+      onDelete={deleteSupply}
+      onDeleted={onDeleted}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { TextField } from "@/components/form/text-field";
 import { Card } from "@/components/ui/card";
 import { isCupsComplete } from "@/lib/cups";
 
+import { AliasField } from "./alias-field";
 import type { SupplyFormValues } from "./form-values";
 
 type IdentitySectionProps = { isCupsEditable?: boolean };
@@ -16,13 +17,7 @@ export function IdentitySection({
   const { control } = useFormContext<SupplyFormValues>();
   return (
     <Card>
-      <TextField
-        control={control}
-        name="alias"
-        label={t("supply.form.alias")}
-        placeholder={t("supply.form.aliasPlaceholder")}
-        maxLength={60}
-      />
+      <AliasField />
       <TextField
         control={control}
         name="cups"

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -7,19 +7,21 @@ import { DiscardGuard } from "@/components/form/discard-guard";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Button } from "@/components/ui/button";
 import { ErrorNotice } from "@/components/ui/error-notice";
-import { showFieldErrors } from "@/lib/forms";
+import { useFormSave } from "@/lib/use-form-save";
 
 import type { SupplyFormValues } from "./form-values";
 import { createSupplySchema } from "./schema";
 
 type SupplyFormProps = {
   initialValues: SupplyFormValues;
+  submitLabel?: string;
   onSave: (values: SupplyFormValues) => Promise<unknown>;
   children: ReactNode;
 };
 
 export function SupplyForm({
   initialValues,
+  submitLabel,
   onSave,
   children,
 }: SupplyFormProps) {
@@ -32,18 +34,7 @@ export function SupplyForm({
   const { errors, isDirty, isSubmitting } = useFormState({
     control: form.control,
   });
-  const [saveError, setSaveError] = useState<unknown>(null);
-
-  async function saveValues(values: SupplyFormValues): Promise<void> {
-    setSaveError(null);
-    try {
-      await onSave(values);
-    } catch (error) {
-      setSaveError(error);
-      showFieldErrors(form, error);
-    }
-  }
-
+  const { submitForm, saveError } = useFormSave(form, onSave);
   return (
     <FormProvider {...form}>
       <ScrollContent>
@@ -51,8 +42,8 @@ export function SupplyForm({
         <ErrorNotice error={saveError} />
         <Button
           needsServer
-          label={t("common.save")}
-          onPress={form.handleSubmit(saveValues)}
+          label={submitLabel ?? t("common.save")}
+          onPress={submitForm}
           disabled={Boolean(errors.cups)}
           isLoading={isSubmitting}
         />

@@ -10,6 +10,8 @@ FLEXIBLE_OR_FLAT_LETTERS = ("G", "H")
 SUBTOTAL_TOLERANCE_EUR = 0.03
 # Covers a leap year and a daily price that is cut to three decimals.
 POWER_TOLERANCE_RATE = 0.008
+# Some suppliers' `impEner` includes small charges that the unit prices leave out.
+MAX_SURCHARGE_RATE = 0.03
 
 
 def read_prices(code: QrCode) -> BillPrices:
@@ -83,10 +85,10 @@ def calculate_discount_percent(code: QrCode) -> float | None:
         # One kWh in each period, since `cfP` is often cut to whole kWh.
         tolerance_eur = SUBTOTAL_TOLERANCE_EUR + sum(prices)
         shortfall_eur = gross_eur - subtotal_eur
+        if -shortfall_eur > tolerance_eur + MAX_SURCHARGE_RATE * gross_eur:
+            return None
         # With surplus, a shortfall may be the compensation and not a discount.
-        if shortfall_eur < -tolerance_eur or (
-            shortfall_eur > tolerance_eur and code.get_number("exc")
-        ):
+        if shortfall_eur > tolerance_eur and code.get_number("exc"):
             return None
         # A shortfall equal to `dto` is the same discount, reported twice.
         if min(shortfall_eur, abs(shortfall_eur - discount_eur)) > tolerance_eur:

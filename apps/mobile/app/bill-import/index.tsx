@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import { BillSources } from "@/components/bills/bill-sources";
+import { Screen } from "@/components/screen/screen";
+import { ScrollContent } from "@/components/screen/scroll-content";
+import { Text } from "@/components/ui/text";
+
+import { SupplyBillSources } from "./_/supply-bill-sources";
+
+export function BillImportScreen({ route }: ScreenProps<"BillImport">) {
+  const { t } = useTranslation();
+  const { supplyId } = route.params;
+  return (
+    <Screen title={t("bills.add")}>
+      <ScrollContent>
+        {supplyId ? <SupplyBillSources supplyId={supplyId} /> : <BillSources />}
+        <Text variant="caption" className="text-center">
+          {t("billImport.sources.privacy")}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

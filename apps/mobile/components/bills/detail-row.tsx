@@ -1,0 +1,16 @@
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+
+type DetailRowProps = { label: string; value: string };
+
+export function DetailRow({ label, value }: DetailRowProps) {
+  return (
+    <View accessible className="flex-row flex-wrap gap-x-3">
+      <Text className="text-muted-foreground">{label}</Text>
+      <Text variant="strong" className="shrink grow text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}
