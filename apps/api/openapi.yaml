@@ -429,6 +429,280 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /bills:
+    get:
+      operationId: bills_list
+      description: List a supply's bills, newest first, each checked against the meter.
+      parameters:
+      - in: query
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bills
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Bill'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: bills_create
+      description: Save a bill, with its draft's file, to an existing supply or to
+        a new one.
+      tags:
+      - bills
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bill'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bills/{bill_id}:
+    get:
+      operationId: bills_retrieve
+      parameters:
+      - in: path
+        name: bill_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bills
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bill'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: bills_partial_update
+      parameters:
+      - in: path
+        name: bill_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bills
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBillUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bill'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: bills_destroy
+      parameters:
+      - in: path
+        name: bill_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bills
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bills/{bill_id}/file:
+    get:
+      operationId: bills_file_retrieve
+      description: Download the uploaded file, unchanged.
+      parameters:
+      - in: path
+        name: bill_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bills
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/webp:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bills/{bill_id}/pages/{page_index}:
+    get:
+      operationId: bills_pages_retrieve
+      description: Render a page of the file, counted from 0, so that the app needs
+        no PDF viewer.
+      parameters:
+      - in: path
+        name: bill_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: page_index
+        schema:
+          type: integer
+        required: true
+      tags:
+      - bills
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bills/drafts:
+    post:
+      operationId: bills_drafts_create
+      description: Read a bill's QR code, PDF or photo. Nothing is saved as a bill
+        until POST /bills.
+      tags:
+      - bills
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillDraftCreateRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/BillDraftCreateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillDraftResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /bills/drafts/{draft_id}:
+    get:
+      operationId: bills_drafts_retrieve
+      parameters:
+      - in: path
+        name: draft_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bills
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillDraftResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /certificates/{certificate_id}/file:
     get:
       operationId: certificates_file_retrieve
@@ -1502,6 +1776,30 @@ components:
       - recovery_code_count
       - social_identities
       - two_factor
+    AccumulatedEnergy:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        p1_kwh:
+          type: number
+          format: double
+        p2_kwh:
+          type: number
+          format: double
+        p3_kwh:
+          type: number
+          format: double
+      required:
+      - end
+      - p1_kwh
+      - p2_kwh
+      - p3_kwh
+      - start
     Alert:
       type: object
       properties:
@@ -1682,6 +1980,493 @@ components:
       - is_passed
       - score
       - scored_on
+    Bill:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        supply_id:
+          type: string
+          format: uuid
+          readOnly: true
+        period_start:
+          type: string
+          format: date
+          readOnly: true
+        period_end:
+          type: string
+          format: date
+          readOnly: true
+        total_eur:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: -100000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        energy_kwh:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        energy_p1_kwh:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        energy_p2_kwh:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        energy_p3_kwh:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        contract_end:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        penalty_end:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        day_count:
+          type: integer
+          readOnly: true
+        supplier_name:
+          type: string
+          readOnly: true
+        parsed_ok:
+          type: boolean
+          readOnly: true
+        is_adjustment:
+          type: boolean
+          readOnly: true
+        surplus_eur:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        max_demand_p1_kw:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        max_demand_p2_kw:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        file_uri:
+          type: string
+          nullable: true
+          readOnly: true
+        file_name:
+          type: string
+          nullable: true
+          description: The name under which the file is downloaded.
+          readOnly: true
+        content_type:
+          type: string
+          readOnly: true
+        page_count:
+          type: integer
+          readOnly: true
+        meter_check:
+          allOf:
+          - $ref: '#/components/schemas/BillMeterCheck'
+          nullable: true
+          readOnly: true
+      required:
+      - content_type
+      - contract_end
+      - day_count
+      - energy_kwh
+      - energy_p1_kwh
+      - energy_p2_kwh
+      - energy_p3_kwh
+      - file_name
+      - file_uri
+      - id
+      - is_adjustment
+      - max_demand_p1_kw
+      - max_demand_p2_kw
+      - meter_check
+      - page_count
+      - parsed_ok
+      - penalty_end
+      - period_end
+      - period_start
+      - supplier_name
+      - supply_id
+      - surplus_eur
+      - total_eur
+    BillCreateRequest:
+      type: object
+      properties:
+        supply_id:
+          type: string
+          format: uuid
+        new_supply:
+          $ref: '#/components/schemas/SupplyCreateRequest'
+        draft_id:
+          type: string
+          format: uuid
+        supply_updates:
+          type: array
+          items:
+            enum:
+            - power
+            - tariff
+            - social_discount
+            - annual_gas_kwh
+            type: string
+            x-spec-enum-id: 74e5f37695f3db92
+        replaces_duplicate:
+          type: boolean
+        period_start:
+          type: string
+          format: date
+        period_end:
+          type: string
+          format: date
+        total_eur:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+        energy_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+        energy_p1_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+          nullable: true
+        energy_p2_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+          nullable: true
+        energy_p3_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+          nullable: true
+        contract_end:
+          type: string
+          format: date
+          nullable: true
+        penalty_end:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - energy_kwh
+      - period_end
+      - period_start
+      - total_eur
+    BillDraftCreateRequest:
+      type: object
+      properties:
+        qr_text:
+          type: string
+          minLength: 1
+          maxLength: 4296
+        file:
+          type: string
+          format: binary
+        supply_id:
+          type: string
+          format: uuid
+    BillDraftResult:
+      type: object
+      properties:
+        energy_price_p1:
+          type: number
+          format: double
+          nullable: true
+        energy_price_p2:
+          type: number
+          format: double
+          nullable: true
+        energy_price_p3:
+          type: number
+          format: double
+          nullable: true
+        power_price_p1:
+          type: number
+          format: double
+          nullable: true
+        power_price_p2:
+          type: number
+          format: double
+          nullable: true
+        fixed_daily_eur:
+          type: number
+          format: double
+          nullable: true
+        energy_discount_percent:
+          type: number
+          format: double
+          nullable: true
+        has_usable_prices:
+          type: boolean
+        kind:
+          enum:
+          - electricity
+          - gas
+          - null
+          type: string
+          x-spec-enum-id: a91d51dfefd335b3
+          nullable: true
+        cups:
+          type: string
+          nullable: true
+        postcode:
+          type: string
+          nullable: true
+        supplier_name:
+          type: string
+          nullable: true
+        period_start:
+          type: string
+          format: date
+          nullable: true
+        period_end:
+          type: string
+          format: date
+          nullable: true
+        includes_start_day:
+          type: boolean
+          nullable: true
+        total_eur:
+          type: number
+          format: double
+          nullable: true
+        energy_kwh:
+          type: number
+          format: double
+          nullable: true
+        energy_p1_kwh:
+          type: number
+          format: double
+          nullable: true
+        energy_p2_kwh:
+          type: number
+          format: double
+          nullable: true
+        energy_p3_kwh:
+          type: number
+          format: double
+          nullable: true
+        mean_energy_price:
+          type: number
+          format: double
+          nullable: true
+        accumulated:
+          allOf:
+          - $ref: '#/components/schemas/AccumulatedEnergy'
+          nullable: true
+        annual_gas_kwh:
+          type: number
+          format: double
+          nullable: true
+        power_p1_kw:
+          type: number
+          format: double
+          nullable: true
+        power_p2_kw:
+          type: number
+          format: double
+          nullable: true
+        max_demand_p1_kw:
+          type: number
+          format: double
+          nullable: true
+        max_demand_p2_kw:
+          type: number
+          format: double
+          nullable: true
+        contract_end:
+          type: string
+          format: date
+          nullable: true
+        penalty_end:
+          type: string
+          format: date
+          nullable: true
+        surplus_eur:
+          type: number
+          format: double
+          nullable: true
+        surplus_price:
+          type: number
+          format: double
+          nullable: true
+        is_regulated:
+          type: boolean
+        is_adjustment:
+          type: boolean
+        has_social_discount:
+          type: boolean
+          nullable: true
+        social_discount:
+          enum:
+          - vulnerable
+          - severely_vulnerable
+          - null
+          type: string
+          x-spec-enum-id: 7fd979efc3cfa52e
+          nullable: true
+        social_discount_rate:
+          type: number
+          format: double
+          nullable: true
+        warnings:
+          type: array
+          items:
+            enum:
+            - qr_unrecognized
+            - recognition_failed
+            - toll_unsupported
+            - combined_bill
+            - price_changed
+            - price_will_change
+            - monthly_fee_unknown
+            type: string
+            x-spec-enum-id: 56560b83ec29b660
+        id:
+          type: string
+          format: uuid
+        parsed_ok:
+          type: boolean
+        has_file:
+          type: boolean
+        is_recognizing:
+          type: boolean
+        recognized_page_count:
+          type: integer
+        scanned_page_count:
+          type: integer
+        supply_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_duplicate:
+          type: boolean
+        has_newer_bill:
+          type: boolean
+        supply_updates:
+          type: array
+          items:
+            enum:
+            - power
+            - tariff
+            - social_discount
+            - annual_gas_kwh
+            type: string
+            x-spec-enum-id: 8fed17b79fd2879c
+        regulated_tariff_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - accumulated
+      - annual_gas_kwh
+      - contract_end
+      - cups
+      - energy_discount_percent
+      - energy_kwh
+      - energy_p1_kwh
+      - energy_p2_kwh
+      - energy_p3_kwh
+      - energy_price_p1
+      - energy_price_p2
+      - energy_price_p3
+      - fixed_daily_eur
+      - has_file
+      - has_newer_bill
+      - has_social_discount
+      - has_usable_prices
+      - id
+      - includes_start_day
+      - is_adjustment
+      - is_duplicate
+      - is_recognizing
+      - is_regulated
+      - kind
+      - max_demand_p1_kw
+      - max_demand_p2_kw
+      - mean_energy_price
+      - parsed_ok
+      - penalty_end
+      - period_end
+      - period_start
+      - postcode
+      - power_p1_kw
+      - power_p2_kw
+      - power_price_p1
+      - power_price_p2
+      - recognized_page_count
+      - regulated_tariff_id
+      - scanned_page_count
+      - social_discount
+      - social_discount_rate
+      - supplier_name
+      - supply_id
+      - supply_updates
+      - surplus_eur
+      - surplus_price
+      - total_eur
+      - warnings
+    BillMeterCheck:
+      type: object
+      properties:
+        matches:
+          type: boolean
+        meter_kwh:
+          type: number
+          format: double
+        difference_kwh:
+          type: number
+          format: double
+        difference_eur:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - difference_eur
+      - difference_kwh
+      - matches
+      - meter_kwh
     CertificateDetail:
       type: object
       properties:
@@ -1793,6 +2578,10 @@ components:
           type: string
           format: date
           nullable: true
+        penalty_end:
+          type: string
+          format: date
+          nullable: true
         results:
           type: array
           items:
@@ -1807,6 +2596,7 @@ components:
       - gas_year
       - last_month
       - missing_data
+      - penalty_end
       - rates_expired_on
       - reason
       - results
@@ -2116,9 +2906,12 @@ components:
           - rl3
           type: string
           x-spec-enum-id: e19d72869d91feaf
+        is_from_bills:
+          type: boolean
       required:
       - annual_kwh
       - gas_toll_band
+      - is_from_bills
     GuideDetail:
       type: object
       properties:
@@ -2642,6 +3435,51 @@ components:
           type: integer
           maximum: 1000
           minimum: 1
+    PatchedBillUpdateRequest:
+      type: object
+      properties:
+        period_start:
+          type: string
+          format: date
+        period_end:
+          type: string
+          format: date
+        total_eur:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+        energy_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+        energy_p1_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+          nullable: true
+        energy_p2_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+          nullable: true
+        energy_p3_kwh:
+          type: number
+          format: double
+          maximum: 50000
+          minimum: -50000
+          nullable: true
+        contract_end:
+          type: string
+          format: date
+          nullable: true
+        penalty_end:
+          type: string
+          format: date
+          nullable: true
     PatchedSupplyUpdateRequest:
       type: object
       properties:
@@ -3418,6 +4256,8 @@ components:
           type: string
           x-spec-enum-id: dc617a2323149eda
           nullable: true
+        has_estimates:
+          type: boolean
         last_month:
           type: string
           format: date
@@ -3438,6 +4278,7 @@ components:
       - alias
       - best_saving_eur
       - current_annual_eur
+      - has_estimates
       - kind
       - last_month
       - last_month_eur
@@ -4137,6 +4978,8 @@ components:
           format: date
         hour_count:
           type: integer
+        estimated_hour_count:
+          type: integer
         covered_days:
           type: number
           format: double
@@ -4149,6 +4992,7 @@ components:
       - annual_kwh
       - covered_days
       - end
+      - estimated_hour_count
       - hour_count
       - is_partial
       - start

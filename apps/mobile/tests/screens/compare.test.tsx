@@ -104,3 +104,17 @@ test("offers without market prices are listed with the reason", async () => {
     await screen.findByText(/precios horarios del mercado/),
   ).toBeOnTheScreen();
 });
+
+test("a comparison from bills says that it rests on estimates", async () => {
+  await openCompare({ window: { ...WINDOW, estimated_hour_count: 8760 } });
+
+  expect(await screen.findByText(/como en un hogar medio/)).toBeOnTheScreen();
+});
+
+test("a running exit penalty is shown with its end", async () => {
+  await openCompare({ penalty_end: "2027-03-01" });
+
+  expect(
+    await screen.findByText(/permanencia hasta el 1 mar 2027/),
+  ).toBeOnTheScreen();
+});
