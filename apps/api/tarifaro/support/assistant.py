@@ -9,7 +9,6 @@ from tarifaro.accounts.models import Locale
 from tarifaro.pricing.zones import MAINLAND
 from tarifaro.support.assistant_texts import TEXTS, AssistantTexts
 from tarifaro.support.faq import search_entries
-from tarifaro.support.search.words import extract_words
 from tarifaro.tariffs.market.daily import PriceDay, get_price_day
 
 # As in the app, Catalan, Galician and Basque get Spanish. So does an unknown language.
@@ -17,26 +16,35 @@ SPANISH_LANGUAGE_CODES = {"es", "ca", "gl", "eu", ""}
 # In a group, a command has the form /precio@bot_name.
 WELCOME_COMMAND = re.compile(r"/(start|help|ayuda)\b", re.IGNORECASE)
 PRICE_COMMAND = re.compile(r"/(precio|price)s?\b", re.IGNORECASE)
+# Removed before searching, because words such as "días" and "noches" occur in the FAQ.
+GREETING = re.compile(
+    r"\b(hola|buen[oa]s( d[ií]as| tardes| noches)?|hello|hi|good (morning|afternoon|evening))\b\W*",
+    re.IGNORECASE,
+)
+THANKS = re.compile(r"\W*((vale|ok|muchas)\W+)*(gracias|thanks|thank you)\W*", re.IGNORECASE)
 
 
 def build_reply(text: str, language_code: str, now: datetime) -> str:
     is_spanish = language_code.lower().partition("-")[0] in SPANISH_LANGUAGE_CODES
     locale = Locale.SPANISH if is_spanish else Locale.ENGLISH
-    if WELCOME_COMMAND.match(text) or not extract_words(text, locale):
+    question = GREETING.sub("", text)
+    if WELCOME_COMMAND.match(text) or not re.search(r"\w", question):
         return TEXTS[locale].welcome
+    if THANKS.fullmatch(text):
+        return TEXTS[locale].acknowledgement
     if PRICE_COMMAND.match(text):
         return describe_prices(TEXTS[locale], now)
     # language_code is the language of the sender's app, which may not be the one they write in.
     other_locale = Locale.ENGLISH if is_spanish else Locale.SPANISH
     return (
-        find_answer(text, locale, now)
-        or find_answer(text, other_locale, now)
+        find_answer(question, locale, now)
+        or find_answer(question, other_locale, now)
         or TEXTS[locale].no_match
     )
 
 
-def find_answer(text: str, locale: str, now: datetime) -> str | None:
-    entries = search_entries(text, locale)
+def find_answer(question: str, locale: str, now: datetime) -> str | None:
+    entries = search_entries(question, locale)
     if not entries:
         return None
     entry = entries[0]

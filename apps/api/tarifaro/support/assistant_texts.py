@@ -7,6 +7,7 @@ from tarifaro.accounts.models import Locale
 class AssistantTexts:
     welcome: str
     no_match: str
+    acknowledgement: str
     today: str
     tomorrow: str
     day_prices: str
@@ -29,6 +30,7 @@ TEXTS: dict[str, AssistantTexts] = {
             "necesito», o escribe a nuestro equipo de soporte desde la app, en Aprende > "
             "Escríbenos."
         ),
+        acknowledgement="De nada. Aquí estoy si te surge otra duda.",
         today="Hoy",
         tomorrow="Mañana",
         day_prices=(
@@ -51,6 +53,7 @@ TEXTS: dict[str, AssistantTexts] = {
             "I don't have a good answer to that. Try other words, such as “how much power do I "
             "need”, or write to our support team in the app, under Learn > Contact us."
         ),
+        acknowledgement="You're welcome. Ask me again any time.",
         today="Today",
         tomorrow="Tomorrow",
         day_prices=(

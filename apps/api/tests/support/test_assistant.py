@@ -69,6 +69,15 @@ def test_message_without_a_sender_is_answered_in_spanish():
     assert response.json()["text"].startswith("Hola, soy el asistente")
 
 
+@pytest.mark.parametrize("text", ["/start", "¡Hola, buenos días!", "buenas noches"])
+def test_greeting_gets_the_welcome(faq, text):
+    assert get_reply(text).startswith("Hola, soy el asistente")
+
+
+def test_thanks_are_acknowledged():
+    assert get_reply("Vale, muchas gracias!").startswith("De nada")
+
+
 def test_question_is_answered_from_the_faq(faq):
     assert get_reply("q es el bono social").startswith("¿Qué es el bono social?\n\nEs un descuento")
 

@@ -1,1 +1,3 @@
-export type AcademyServices = Record<never, never>;
+import type { PdfPrinter } from "@/lib/service-types/pdf-printer";
+
+export type AcademyServices = { pdfPrinter: PdfPrinter };

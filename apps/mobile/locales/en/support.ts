@@ -1,1 +1,54 @@
-export const support = {};
+export const support = {
+  title: "Help",
+  faq: {
+    title: "Common questions",
+    teaser: "Bills, tariffs, power and more",
+    search: "Search the help",
+    searchLabel: "Type your question",
+    clear: "Clear the search",
+    category: "Topic",
+    categories: {
+      app: "The app",
+      tariffs: "Tariffs",
+      bills: "Bills",
+      power: "Power",
+      meter: "Meter",
+      social_discount: "Social discount",
+      solar: "Solar",
+      gas: "Gas",
+      account: "Your account",
+    },
+    notListed: "Can't find what you need?",
+    noResults: {
+      title: "We don't have that answer",
+      message: "Try other words, or ask us directly.",
+    },
+  },
+  assistant: {
+    title: "Assistant on Telegram",
+    teaser: "Automated answers and today's price",
+  },
+  contact: {
+    title: "Contact us",
+    teaser: "A person on our team replies",
+    subject: "Subject",
+    subjectRequired: "Sum up your question in a few words.",
+    body: "Message",
+    bodyHint: "Don't include passwords or bank details.",
+    bodyRequired: "Tell us how we can help.",
+    send: "Send",
+    sent: "Message sent.",
+    note: "We'll reply by email and in “Your messages”. If your power is out, ring the fault line on your bill.",
+  },
+  tickets: {
+    title: "Your messages",
+    teaser: "Their status and our replies",
+    create: "New message",
+    answer: "Tarifaro's reply",
+    statuses: { open: "Open", answered: "Answered", closed: "Closed" },
+    empty: {
+      title: "You haven't written to us yet",
+      message: "Your messages and our replies will appear here.",
+    },
+  },
+};

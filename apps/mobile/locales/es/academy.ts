@@ -1,1 +1,102 @@
-export const academy = { tab: "Aprende" };
+export const academy = {
+  tab: "Aprende",
+  guide: "Guía rápida",
+  guides: "Guías rápidas",
+  courses: "Cursos con certificado",
+  resume: "Sigue donde lo dejaste",
+  suggestion: "Un curso para empezar hoy",
+  readingTime: "{{minutes}}\u00a0min de lectura",
+  apply: "Ponlo en práctica",
+  periods: { p1: "Punta", p2: "Llano", p3: "Valle" },
+  missing: {
+    title: "Ya no está disponible",
+    message: "Vuelve atrás para ver las guías y los cursos actuales.",
+  },
+  supplyRequired: {
+    electricity: "Para verlo con tus datos, añade antes tu suministro de luz.",
+    gas: "Para verlo con tus datos, añade antes tu suministro de gas.",
+  },
+  screens: {
+    account: "Ir a Cuenta",
+    add_supply: "Añadir un suministro",
+    bill_import: "Escanear o subir mi factura",
+    bills: "Ver mis facturas",
+    compare: "Comparar tarifas",
+    compare_gas: "Comparar tarifas de gas",
+    consumption: "Ver mi consumo",
+    consumption_import: "Importar consumo",
+    map: "Abrir el mapa",
+    meter_link: "Ir a mi contador",
+    power: "Revisar mi potencia",
+    prices: "Ver el precio de hoy",
+    social_discount: "Ver si me corresponde",
+    solar: "Ir a Solar",
+    weather: "Ver el tiempo",
+  },
+  course: {
+    label: "Curso gratuito",
+    progress: "Avance del curso",
+    lessonsRead_one: "{{completed}} de {{count}} lección leída",
+    lessonsRead_other: "{{completed}} de {{count}} lecciones leídas",
+    passed: "Aprobado · {{score}}",
+    start: "Empezar el curso",
+    continue: "Continuar",
+  },
+  lesson: {
+    label: "Lección",
+    read: "{{title}}, leída",
+    next: "Siguiente lección",
+    offline:
+      "Puedes seguir leyendo, pero sin conexión no marcaremos esta lección como leída.",
+  },
+  quiz: {
+    label: "Test final",
+    teaser_one:
+      "{{count}} pregunta. Con un {{passingScore}} consigues el certificado.",
+    teaser_other:
+      "{{count}} preguntas. Con un {{passingScore}} consigues el certificado.",
+    bestScore:
+      "Tu mejor nota es un {{score}}. Se aprueba con un {{passingScore}}.",
+    start: "Hacer el test",
+    progress: "Avance del test",
+    position: "Pregunta {{number}} de {{total}}",
+    next: "Siguiente",
+    previous: "Anterior",
+    submit: "Corregir el test",
+    correctCount: "Has acertado {{correct}} de {{total}}",
+    passed: "¡Enhorabuena! Has superado el curso.",
+    failed:
+      "Necesitas un {{passingScore}} para el certificado. Repasa tus fallos y vuelve a intentarlo.",
+    review: "Para repasar",
+    chosenOption: "Tu respuesta: {{option}}",
+    correctOption: "Correcta: {{option}}",
+    retry: "Repetir el test",
+  },
+  certificate: {
+    label: "Certificado",
+    open: "Ver mi certificado",
+    name: "Nombre y apellidos",
+    nameHint: "Saldrá tal como lo escribas.",
+    namePlaceholder: "Tu nombre",
+    nameRequired: "Escribe el nombre que quieres en el certificado.",
+    download: "Descargar PDF",
+    share: "Compartir PDF",
+    stored:
+      "Está guardado en tu cuenta. Vuelve a este curso para compartirlo cuando quieras.",
+    document: {
+      heading: "Certificado de aprovechamiento",
+      introduction: "Tarifaro certifica que",
+      achievement: "ha superado el curso",
+      scoreLabel: "Nota",
+      dateLabel: "Fecha",
+      disclaimer:
+        "Formación gratuita e independiente sobre la energía del hogar. No es un título oficial.",
+    },
+  },
+  errors: {
+    quiz_answers_mismatch:
+      "Hemos actualizado el test mientras lo hacías. Revisa tus respuestas y envíalo de nuevo.",
+    course_not_passed: "Aprueba el test para conseguir el certificado.",
+    certificate_invalid: "No hemos podido crear el PDF. Inténtalo de nuevo.",
+  },
+};

@@ -1,1 +1,54 @@
-export const support = {};
+export const support = {
+  title: "Ayuda",
+  faq: {
+    title: "Preguntas frecuentes",
+    teaser: "Facturas, tarifas, potencia y más",
+    search: "Buscar en la ayuda",
+    searchLabel: "Escribe tu duda",
+    clear: "Borrar la búsqueda",
+    category: "Tema",
+    categories: {
+      app: "La app",
+      tariffs: "Tarifas",
+      bills: "Facturas",
+      power: "Potencia",
+      meter: "Contador",
+      social_discount: "Bono social",
+      solar: "Solar",
+      gas: "Gas",
+      account: "Tu cuenta",
+    },
+    notListed: "¿No encuentras lo que buscas?",
+    noResults: {
+      title: "No tenemos esa respuesta",
+      message: "Prueba con otras palabras o pregúntanos directamente.",
+    },
+  },
+  assistant: {
+    title: "Asistente en Telegram",
+    teaser: "Respuestas automáticas y precio de hoy",
+  },
+  contact: {
+    title: "Escríbenos",
+    teaser: "Te responde una persona del equipo",
+    subject: "Asunto",
+    subjectRequired: "Resume tu consulta en unas palabras.",
+    body: "Mensaje",
+    bodyHint: "No incluyas contraseñas ni datos bancarios.",
+    bodyRequired: "Cuéntanos en qué podemos ayudarte.",
+    send: "Enviar",
+    sent: "Consulta enviada.",
+    note: "Te responderemos por correo y en «Tus consultas». Si no tienes luz, llama al teléfono de averías de tu factura.",
+  },
+  tickets: {
+    title: "Tus consultas",
+    teaser: "Su estado y nuestras respuestas",
+    create: "Nueva consulta",
+    answer: "Respuesta de Tarifaro",
+    statuses: { open: "Pendiente", answered: "Respondida", closed: "Cerrada" },
+    empty: {
+      title: "Aún no nos has escrito",
+      message: "Aquí verás tus consultas y lo que te respondamos.",
+    },
+  },
+};
