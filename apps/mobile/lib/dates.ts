@@ -7,3 +7,9 @@ export function getLocalIsoDate(dayOffset: number): string {
     .toISOString()
     .slice(0, 10);
 }
+
+export function addDays(isoDate: string, dayCount: number): string {
+  const date = new Date(isoDate);
+  date.setUTCDate(date.getUTCDate() + dayCount);
+  return date.toISOString().slice(0, 10);
+}

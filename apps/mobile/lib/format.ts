@@ -41,6 +41,16 @@ export class Formatter {
     return `${this.formatNumber(value, maxDecimals)}${NO_BREAK_SPACE}${unit}`;
   }
 
+  /** Keeps trailing zeros, so that a column of readings lines up. */
+  formatReading(energyKwh: number): string {
+    const digits = { minimumFractionDigits: 3, maximumFractionDigits: 3 };
+    return `${this.applyFormat(energyKwh, digits)}${NO_BREAK_SPACE}kWh`;
+  }
+
+  formatPower(powerKw: number): string {
+    return this.formatQuantity(powerKw, "kW", 3);
+  }
+
   formatPercent(percent: number): string {
     return this.applyFormat(percent / 100, {
       style: "percent",

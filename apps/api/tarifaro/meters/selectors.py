@@ -26,6 +26,7 @@ class DatadisOperator:
 
 @dataclass(frozen=True)
 class MeterLinkState:
+    cups: str
     holder_nif_suffix: str
     authorization_end: date | None
     needs_renewal: bool
@@ -65,6 +66,7 @@ def get_meter_state(supply: Supply, now: datetime) -> MeterState:
 
 def describe_link(link: MeterLink, today: date) -> MeterLinkState:
     return MeterLinkState(
+        cups=link.base_cups,
         holder_nif_suffix=link.holder_nif[-NIF_SUFFIX_LENGTH:],
         authorization_end=link.authorization_end,
         needs_renewal=(link.authorization_end or date.max) <= today + RENEWAL_PERIOD,

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from celery import shared_task
@@ -8,7 +8,10 @@ from django.utils import timezone
 from tarifaro.meters.datadis.login import is_datadis_configured
 from tarifaro.meters.models import MeterLink
 from tarifaro.meters.reminders import send_due_reminders
-from tarifaro.meters.runs import RETRY_INTERVAL, run_link
+from tarifaro.meters.runs import run_link
+
+# A link whose task was lost or killed is due again after this. A duplicate task does nothing.
+REQUEUE_INTERVAL = timedelta(minutes=15)
 
 
 @shared_task
@@ -31,7 +34,6 @@ def send_meter_reminders() -> None:
 
 def queue_runs(links: QuerySet[MeterLink], now: datetime) -> None:
     for link_id in links.values_list("id", flat=True):
-        # If the task is lost, the link is due again after RETRY_INTERVAL.
         open_link = MeterLink.objects.filter(id=link_id).exclude(next_run_at=None)
-        if open_link.update(is_running=True, next_run_at=now + RETRY_INTERVAL):
+        if open_link.update(is_running=True, next_run_at=now + REQUEUE_INTERVAL):
             run_meter_link.delay_on_commit(link_id)

@@ -1,3 +1,7 @@
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigationState,
+} from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
@@ -5,30 +9,30 @@ import { SupplyTabs } from "@/app/navigation/supply-tabs";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
 import { IconButton } from "@/components/ui/icon-button";
-import type { Schemas } from "@/lib/api/types";
-import { useFormatter } from "@/lib/format";
+import { useMeterQuery, useRefreshOnSync } from "@/lib/meter";
 import { SupplyContext, useSupplyQuery } from "@/lib/supply";
+
+import { useSubtitle } from "./_/use-subtitle";
 
 export function SupplyScreen({ navigation, route }: ScreenProps<"Supply">) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { supplyId } = route.params;
   const supplyQuery = useSupplyQuery(supplyId);
-
-  function describeSupply(supply: Schemas["Supply"]): string {
-    const powers = [
-      ...new Set([supply.power_p1_kw, supply.power_p2_kw]),
-    ].filter(powerKw => powerKw !== null);
-    return [
-      t(`supply.kinds.${supply.kind}`),
-      ...powers.map(powerKw => formatter.formatQuantity(powerKw, "kW", 3)),
-    ].join(" · ");
-  }
+  const supply = supplyQuery.data;
+  const meter = useMeterQuery(supplyId, supply?.kind === "electricity").data;
+  // The `route` prop does not change with the nested tab.
+  const tabName = useNavigationState(state =>
+    getFocusedRouteNameFromRoute(
+      state.routes.find(({ key }) => key === route.key) ?? route,
+    ),
+  );
+  const subtitle = useSubtitle(tabName, supply, meter);
+  useRefreshOnSync(meter);
 
   return (
     <Screen
-      title={supplyQuery.data?.alias ?? t("supply.title")}
-      subtitle={supplyQuery.data && describeSupply(supplyQuery.data)}
+      title={supply?.alias ?? t("supply.title")}
+      subtitle={subtitle}
       action={
         <IconButton
           icon="settings-outline"
@@ -38,8 +42,8 @@ export function SupplyScreen({ navigation, route }: ScreenProps<"Supply">) {
       }
     >
       <QueryState query={supplyQuery}>
-        {supply => (
-          <SupplyContext value={supply}>
+        {loadedSupply => (
+          <SupplyContext value={loadedSupply}>
             <SupplyTabs />
           </SupplyContext>
         )}

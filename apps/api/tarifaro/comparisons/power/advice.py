@@ -9,11 +9,12 @@ from tarifaro.comparisons.models import MissingData
 from tarifaro.comparisons.power.changes import PowerChange, PowerChangePricer
 from tarifaro.comparisons.power.demand import PeriodDemand, load_demands
 from tarifaro.pricing.calendar import HOURS_PER_DAY
-from tarifaro.pricing.money import DAYS_PER_YEAR
 from tarifaro.pricing.power import find_covering_power, recommend_power
-from tarifaro.pricing.usage import MAX_MISSING_DAYS_IN_FULL_YEAR
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
+
+# With a month or more missing, the peak season may be missing.
+MIN_DAY_COUNT_IN_FULL_YEAR = 335
 
 
 @dataclass(frozen=True)
@@ -72,7 +73,7 @@ def get_power_advice(supply: Supply, prices: PriceSnapshot) -> PowerAdvice:
         p1=PowerPeriodDemand(p1.contracted_kw, find_peak(p1), p1.maximum_demand_kw),
         p2=PowerPeriodDemand(p2.contracted_kw, find_peak(p2), p2.maximum_demand_kw),
         measured_day_count=day_count,
-        is_partial=0 < day_count < DAYS_PER_YEAR - MAX_MISSING_DAYS_IN_FULL_YEAR,
+        is_partial=0 < day_count < MIN_DAY_COUNT_IN_FULL_YEAR,
         recommended=build_proposal(*recommended_kw) if has_evidence else None,
         covering=build_proposal(*covering_kw) if covering_kw != recommended_kw else None,
         missing_data=pricer.current.missing_data,

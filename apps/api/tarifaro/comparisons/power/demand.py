@@ -57,9 +57,9 @@ def load_latest_year(supply: Supply, today: date) -> HourGrid:
 
 def get_maximum_demands(supply: Supply, since: date) -> tuple[float | None, float | None]:
     """A bill's maximum covers a year, so only the newest counts. A printed 0 means unknown."""
-    metered = MaximumDemand.objects.filter(supply=supply, month__gte=since).aggregate(
-        p1=Max("demand_p1_kw", default=0), p2=Max("demand_p2_kw", default=0)
-    )
+    metered = MaximumDemand.objects.filter(
+        supply=supply, month__gte=since.replace(day=1)
+    ).aggregate(p1=Max("demand_p1_kw", default=0), p2=Max("demand_p2_kw", default=0))
     billed_p1_kw, billed_p2_kw = (
         Bill.objects.filter(supply=supply, period_end__gte=since, max_demand_p1_kw__gt=0)
         .values_list("max_demand_p1_kw", "max_demand_p2_kw")

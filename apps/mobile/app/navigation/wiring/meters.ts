@@ -1,4 +1,13 @@
-export type MetersParams = { MeterLink: { supplyId: string } };
+import { ConsumptionDayScreen } from "@/app/consumption-day";
+import { MeterLinkScreen } from "@/app/meter-link";
+
+export type MetersParams = {
+  MeterLink: { supplyId: string };
+  ConsumptionDay: { supplyId: string; date: string };
+};
 
 /** Route name to screen component. */
-export const metersScreens = {};
+export const metersScreens = {
+  MeterLink: MeterLinkScreen,
+  ConsumptionDay: ConsumptionDayScreen,
+};
