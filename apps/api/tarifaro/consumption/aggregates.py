@@ -1,5 +1,6 @@
 """Adds up an HourGrid for the charts."""
 
+import math
 from dataclasses import dataclass
 from datetime import date, datetime
 from itertools import pairwise
@@ -96,4 +97,4 @@ def list_hours(grid: HourGrid, time_zone: ZoneInfo) -> list[HourConsumption]:
 
 
 def round_kwh(kwh: float) -> float | None:
-    return None if np.isnan(kwh) else round(float(kwh), KWH_DECIMAL_PLACES)
+    return None if math.isnan(kwh) else round(float(kwh), KWH_DECIMAL_PLACES)

@@ -29,6 +29,13 @@ class ConsumptionHour(models.Model):
     is_estimated = models.BooleanField(default=False)
 
     class Meta:
+        indexes = [
+            models.Index(
+                name="consumption_hour_is_estimated",
+                fields=["supply", "hour_start"],
+                condition=models.Q(is_estimated=True),
+            ),
+        ]
         constraints = [
             build_range_constraint("import_kwh", 0, MAX_HOURLY_KWH),
             build_range_constraint("export_kwh", 0, MAX_HOURLY_KWH),

@@ -25,11 +25,11 @@ def import_postcodes(content: bytes) -> int:
     locations_by_code = defaultdict(list)
     for table in read_tables(content):
         for index, row in enumerate(table):
-            if row[:1] == ["ES"]:
+            if is_data_row(row):
                 code, location = parse_row(row, line_number=index + 1)
                 locations_by_code[code].append(location)
     if not locations_by_code:
-        raise ApplicationError("no_postcodes", "No row starts with the country code ES.")
+        raise ApplicationError("no_postcodes", "No row has a postcode in column 2.")
 
     postcodes = [
         Postcode(
@@ -46,6 +46,11 @@ def import_postcodes(content: bytes) -> int:
         update_fields=["latitude", "longitude"],
     )
     return len(postcodes)
+
+
+def is_data_row(row: list[str]) -> bool:
+    """Exclude empty rows, titles and the readme of the ZIP archive."""
+    return len(row) > POSTCODE_INDEX and (row[0] == "ES" or row[POSTCODE_INDEX].isdigit())
 
 
 def parse_row(row: list[str], line_number: int) -> tuple[str, Location]:

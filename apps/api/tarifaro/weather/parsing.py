@@ -44,7 +44,7 @@ def parse_weather_file(content: bytes) -> WeatherFile:
 def parse_station(record: Record) -> WeatherStation:
     return WeatherStation(
         id=parse_station_id(record["indicativo"]),
-        name=record["nombre"].replace("\0", "").strip(),
+        name=" ".join(record["nombre"].replace("\0", "").split()),
         latitude=parse_coordinate(record["latitud"]),
         longitude=parse_coordinate(record["longitud"]),
     )

@@ -11,11 +11,11 @@ from tarifaro.consumption.aggregates import round_kwh
 from tarifaro.consumption.grid import load_hour_grid
 from tarifaro.consumption.ranges import YEAR, ChartPage, DateRange, get_month_page, get_year_page
 from tarifaro.consumption.selectors import get_reading_days
-from tarifaro.supplies.locations import Location, locate_postcode
+from tarifaro.supplies.locations import locate_postcode
 from tarifaro.supplies.models import Supply
 from tarifaro.weather.models import DailyTemperature
 from tarifaro.weather.sensitivity import WeatherSensitivity, calculate_sensitivity
-from tarifaro.weather.stations import NearbyWeatherStation, find_station
+from tarifaro.weather.stations import NearbyWeatherStation, find_station, list_nearby_stations
 
 
 @dataclass(frozen=True)
@@ -41,14 +41,14 @@ class WeatherReport:
 
 
 def get_weather_report(supply: Supply, view: str, day: date | None, today: date) -> WeatherReport:
-    location = locate_postcode(supply.postcode)
+    stations = list_nearby_stations(locate_postcode(supply.postcode))
     available = get_reading_days(supply, COMPARISON_SOURCES) or DateRange(today - YEAR, today)
     page = (get_year_page if view == ReportView.YEAR else get_month_page)(available, day)
-    station, days = load_weather_days(supply, location, page.days)
+    station, days = load_weather_days(supply, stations, page.days)
 
     latest_year = get_year_page(available, None)
     year_days = (
-        days if page == latest_year else load_weather_days(supply, location, latest_year.days)[1]
+        days if page == latest_year else load_weather_days(supply, stations, latest_year.days)[1]
     )
     measured_days = [
         (day.mean_c, day.import_kwh)
@@ -59,9 +59,9 @@ def get_weather_report(supply: Supply, view: str, day: date | None, today: date)
 
 
 def load_weather_days(
-    supply: Supply, location: Location, days: DateRange
+    supply: Supply, stations: list[NearbyWeatherStation], days: DateRange
 ) -> tuple[NearbyWeatherStation | None, list[WeatherDay]]:
-    station = find_station(location, days)
+    station = find_station(stations, days)
     temperatures = load_temperatures(station.id, days) if station else {}
     grid = load_hour_grid(supply, days, COMPARISON_SOURCES)
     dates, day_starts = np.unique(grid.calendar.date, return_index=True)

@@ -23,9 +23,10 @@ class NearbyWeatherStation:
     distance_km: float
 
 
-def find_station(location: Location, days: DateRange) -> NearbyWeatherStation | None:
-    """Return the nearest station that has temperatures for most of `days`."""
-    stations = list_nearby_stations(location)
+def find_station(
+    stations: list[NearbyWeatherStation], days: DateRange
+) -> NearbyWeatherStation | None:
+    """Return the first of `stations` that has temperatures for most of `days`."""
     day_counts = dict(
         DailyTemperature.objects.filter(
             station_id__in=[station.id for station in stations],
@@ -40,6 +41,7 @@ def find_station(location: Location, days: DateRange) -> NearbyWeatherStation | 
 
 
 def list_nearby_stations(location: Location) -> list[NearbyWeatherStation]:
+    """List the stations within MAX_DISTANCE_KM, nearest first."""
     # The equirectangular approximation errs by under 1% at this range.
     north = F("latitude") - location.latitude
     east = (F("longitude") - location.longitude) * math.cos(math.radians(location.latitude))

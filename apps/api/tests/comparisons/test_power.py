@@ -178,3 +178,10 @@ def test_unknown_tariff_claims_no_saving(supply, update_supply, get_advice):
 @pytest.mark.parametrize("path", ["power", "power/options?power_p1_kw=3&power_p2_kw=3"])
 def test_power_of_another_user_is_not_found(client, path):
     assert client.get(f"/supplies/{SupplyFactory().id}/{path}").status_code == 404
+
+
+@pytest.mark.parametrize("power_kw", ["NaN", "Infinity", "0", "15.1", "1e999", "3\0", ""])
+def test_power_outside_the_tariff_is_refused(client, supply, power_kw):
+    query = {"power_p1_kw": power_kw, "power_p2_kw": 3}
+
+    assert client.get(f"/supplies/{supply.id}/power/options", query).status_code == 400

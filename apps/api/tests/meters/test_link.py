@@ -40,7 +40,7 @@ def test_dni_and_nie_are_accepted(request_link, supply, holder_nif):
     assert request_link(supply, holder_nif).json()["status"] == "pending"
 
 
-@pytest.mark.parametrize("holder_nif", ["12345678A", "B00000000", "-"])
+@pytest.mark.parametrize("holder_nif", ["12345678A", "B00000000", "-", "1234567²A", "X"])
 def test_invalid_id_number_is_refused(request_link, supply, holder_nif):
     assert get_error_code(request_link(supply, holder_nif)) == "holder_nif_invalid"
 

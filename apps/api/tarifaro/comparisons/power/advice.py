@@ -59,23 +59,26 @@ class PowerAdvice:
 def get_power_advice(supply: Supply, prices: PriceSnapshot) -> PowerAdvice:
     p1, p2 = load_demands(supply, prices.today)
     pricer = PowerChangePricer(supply, prices)
-
-    def build_proposal(p1_kw: float, p2_kw: float) -> PowerProposal:
-        exceeded_hour_count = int((p1.hourly_kw > p1_kw).sum() + (p2.hourly_kw > p2_kw).sum())
-        [change] = pricer.price_changes([(p1_kw, p2_kw)])
-        return PowerProposal(p1_kw, p2_kw, exceeded_hour_count, change)
-
     day_count = round((len(p1.hourly_kw) + len(p2.hourly_kw)) / HOURS_PER_DAY)
     has_evidence = day_count or p1.maximum_demand_kw or p2.maximum_demand_kw
     recommended_kw = (choose_recommended_power(p1), choose_recommended_power(p2))
     covering_kw = (choose_covering_power(p1), choose_covering_power(p2))
+    power_pairs = [recommended_kw, covering_kw]
+    recommended, covering = (
+        PowerProposal(
+            p1_kw, p2_kw, count_hours_above(p1, p1_kw) + count_hours_above(p2, p2_kw), change
+        )
+        for (p1_kw, p2_kw), change in zip(
+            power_pairs, pricer.price_changes(power_pairs), strict=True
+        )
+    )
     return PowerAdvice(
         p1=PowerPeriodDemand(p1.contracted_kw, find_peak(p1), p1.maximum_demand_kw),
         p2=PowerPeriodDemand(p2.contracted_kw, find_peak(p2), p2.maximum_demand_kw),
         measured_day_count=day_count,
         is_partial=0 < day_count < MIN_DAY_COUNT_IN_FULL_YEAR,
-        recommended=build_proposal(*recommended_kw) if has_evidence else None,
-        covering=build_proposal(*covering_kw) if covering_kw != recommended_kw else None,
+        recommended=recommended if has_evidence else None,
+        covering=covering if covering_kw != recommended_kw else None,
         missing_data=pricer.current.missing_data,
         verification_fee_eur=pricer.verification_fee_eur,
         monthly_peaks=list_monthly_peaks(p1, p2),
@@ -95,6 +98,10 @@ def choose_covering_power(demand: PeriodDemand) -> float:
     # A meter tolerates short excesses, so its maximum demand alone never prompts an increase.
     registered_kw = min(demand.maximum_demand_kw or 0, demand.contracted_kw)
     return find_covering_power(max(peak_kw or 0, registered_kw), demand.contracted_kw)
+
+
+def count_hours_above(demand: PeriodDemand, power_kw: float) -> int:
+    return int((demand.hourly_kw > power_kw).sum())
 
 
 def find_peak(demand: PeriodDemand) -> float | None:
