@@ -3196,6 +3196,8 @@ components:
     MeterLinkState:
       type: object
       properties:
+        cups:
+          type: string
         holder_nif_suffix:
           type: string
         authorization_end:
@@ -3232,6 +3234,7 @@ components:
       required:
       - authorization_end
       - checked_at
+      - cups
       - history_month_count
       - holder_nif_suffix
       - is_running

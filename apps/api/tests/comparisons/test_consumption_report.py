@@ -117,6 +117,23 @@ def test_unknown_tariff_gives_no_cost(supply, get_report, update_supply):
     assert (report["cost_eur"], report["missing_data"]) == (None, "current_tariff")
 
 
+def test_solar_month_partly_estimated_from_a_bill_has_no_cost(supply, get_report):
+    Tariff.objects.update(surplus_price=0.1)
+    create_hours(supply, 40, end=date(2026, 12, 15), import_kwh=0, export_kwh=0.5)
+    create_hours(supply, 31, source=Source.BILL)
+
+    report = get_report()
+
+    assert (report["cost_eur"], report["missing_data"]) == (None, "export_readings")
+
+
+def test_month_before_the_comparison_window_has_its_own_cost(supply, get_report):
+    create_hours(supply, 31, end=date(2025, 9, 1))
+    create_hours(supply, 1)
+
+    assert get_report(date="2025-08-01")["cost_eur"] == 118.37
+
+
 def test_billing_period_has_its_billed_days_and_total(supply, get_report):
     create_hours(supply, day_count=60)
     create_bill(supply, "2026-11-14", "2026-12-14")

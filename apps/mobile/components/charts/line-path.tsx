@@ -4,6 +4,8 @@ import { Path } from "react-native-svg";
 import type { ColorToken } from "@/lib/theme/colors";
 import { useColors } from "@/lib/theme/use-colors";
 
+import { traceCenterDots } from "./shapes";
+
 /** A null `y` leaves a gap in the line. */
 export type LinePoint = { x: number; y: number | null };
 
@@ -25,6 +27,19 @@ export function LinePath({ points, color, baselineY }: LinePathProps) {
   const buildArea = area(getX, baselineY ?? 0, getY)
     .defined(isDefined)
     .curve(curveMonotoneX);
+  const isolatedPoints = points.filter(
+    (point, index) =>
+      isDefined(point) &&
+      ![points[index - 1], points[index + 1]].some(
+        neighbor => neighbor && isDefined(neighbor),
+      ),
+  );
+  const dots = isolatedPoints.map(point => ({
+    x: point.x,
+    y: getY(point),
+    width: 0,
+    height: 0,
+  }));
   return (
     <>
       {baselineY !== undefined && (
@@ -38,6 +53,14 @@ export function LinePath({ points, color, baselineY }: LinePathProps) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      {dots.length > 0 && (
+        <Path
+          d={traceCenterDots(dots)}
+          stroke={colors[color]}
+          strokeWidth={6}
+          strokeLinecap="round"
+        />
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ type UnknownCostPromptProps = {
   missingData: Schemas["ConsumptionReport"]["missing_data"];
 };
 
-/** Names what is needed to show euros, and opens Compare, which asks for it. */
+/** Names what is needed to show euros, and opens the screen that asks for it. */
 export function UnknownCostPrompt({ missingData }: UnknownCostPromptProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,7 +21,9 @@ export function UnknownCostPrompt({ missingData }: UnknownCostPromptProps) {
       title={t("consumption.unknownCost")}
       description={t(`compare.missing.${missingData}.title`)}
       onPress={() =>
-        navigation.navigate("Supply", { supplyId, screen: "Compare" })
+        missingData === "export_readings"
+          ? navigation.navigate("MeterLink", { supplyId })
+          : navigation.navigate("Supply", { supplyId, screen: "Compare" })
       }
     />
   );

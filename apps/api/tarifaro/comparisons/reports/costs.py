@@ -8,6 +8,7 @@ import numpy as np
 from tarifaro.comparisons.current_cost import calculate_current_cost
 from tarifaro.comparisons.household import COMPARISON_SOURCES, build_household, load_window_series
 from tarifaro.comparisons.models import MissingData
+from tarifaro.consumption.grid import HourGrid
 from tarifaro.consumption.ranges import YEAR, DateRange
 from tarifaro.consumption.selectors import HourlySeries, load_hourly_series
 from tarifaro.pricing.money import round_to_cents
@@ -21,36 +22,29 @@ class RangeCost:
     missing_data: MissingData | None = None
 
 
-def price_month(
-    supply: Supply, days: DateRange, data_end: date, prices: PriceSnapshot
-) -> RangeCost:
-    """Price the month within a year, since a virtual battery carries credit between bills."""
-    is_in_window = days.start >= data_end - YEAR
-    series = load_year_series(supply, data_end if is_in_window else days.end, data_end)
-    return price_series(supply, series, days, prices)
-
-
-def price_year(supply: Supply, days: DateRange, data_end: date, prices: PriceSnapshot) -> RangeCost:
-    return price_series(supply, load_year_series(supply, days.end, data_end), days, prices)
-
-
-def load_year_series(supply: Supply, end: date, data_end: date) -> HourlySeries | None:
-    if end == data_end:
+def load_enclosing_year(supply: Supply, days: DateRange, data_end: date) -> HourlySeries | None:
+    """Read the comparison window if it holds `days`, or else the year that ends with them."""
+    if days.start >= data_end - YEAR:
         return load_window_series(supply)
-    instants = DateRange(end - YEAR, end).get_instants(supply.zone.time_zone)
+    instants = DateRange(days.end - YEAR, days.end).get_instants(supply.zone.time_zone)
     return load_hourly_series(supply, *instants, COMPARISON_SOURCES)
 
 
-def price_series(
-    supply: Supply, series: HourlySeries | None, days: DateRange, prices: PriceSnapshot
+def price_grid(
+    supply: Supply, grid: HourGrid, year: HourlySeries | None, prices: PriceSnapshot
 ) -> RangeCost:
-    """Add up the monthly bills of `series` that `days` touches."""
-    if series is None or len(series.hour_starts) == 0:
+    """Bill all of `year`, since a virtual battery carries credit, and add the months of `grid`."""
+    reading_starts = grid.hour_starts[~np.isnan(grid.import_kwh)]
+    if year is None or len(reading_starts) == 0:
         return RangeCost()
-    household = build_household(supply, series, prices)
+    # The window of a solar home leaves out the hours estimated from a bill.
+    if not np.isin(reading_starts, year.hour_starts, assume_unique=True).all():
+        return RangeCost(missing_data=MissingData.EXPORT_READINGS)
+    household = build_household(supply, year, prices)
     current = calculate_current_cost(household)
-    months = household.scenario.usage.months
-    is_included = (months >= np.datetime64(days.start, "M")) & (months < np.datetime64(days.end))
-    if current.monthly_eur is None or not is_included.any():
+    if current.monthly_eur is None:
         return RangeCost(missing_data=current.missing_data)
-    return RangeCost(float(round_to_cents(current.monthly_eur[is_included].sum())))
+    first_month, last_month = grid.calendar.date[[0, -1]].astype("datetime64[M]")
+    months = household.scenario.usage.months
+    monthly_eur = current.monthly_eur[(months >= first_month) & (months <= last_month)]
+    return RangeCost(float(round_to_cents(monthly_eur.sum())))

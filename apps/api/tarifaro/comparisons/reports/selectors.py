@@ -6,10 +6,10 @@ from enum import StrEnum
 
 import numpy as np
 
-from tarifaro.bills.models import Bill
+from tarifaro.bills.selectors import list_regular_bills
 from tarifaro.comparisons.household import COMPARISON_SOURCES
 from tarifaro.comparisons.models import MissingData
-from tarifaro.comparisons.reports.costs import RangeCost, price_month, price_year
+from tarifaro.comparisons.reports.costs import RangeCost, load_enclosing_year, price_grid
 from tarifaro.consumption import aggregates
 from tarifaro.consumption.aggregates import ConsumptionBucket, ConsumptionTotal, HourConsumption
 from tarifaro.consumption.grid import HourGrid, load_hour_grid
@@ -67,21 +67,16 @@ def get_consumption(
     available = get_reading_days(supply, COMPARISON_SOURCES)
     if available is None:
         return ConsumptionResult(None)
-    if view == ReportView.YEAR:
-        page = get_year_page(available, day)
-        cost = price_year(supply, page.days, available.end, prices)
-    else:
-        page = get_month_page(available, day)
-        cost = price_month(supply, page.days, available.end, prices)
-    return ConsumptionResult(build_report(supply, page, cost))
+    page = (get_year_page if view == ReportView.YEAR else get_month_page)(available, day)
+    grid = load_hour_grid(supply, page.days, COMPARISON_SOURCES)
+    year = load_enclosing_year(supply, page.days, available.end)
+    return ConsumptionResult(build_report(page, grid, price_grid(supply, grid, year, prices)))
 
 
 def build_bill_report(supply: Supply, day: date) -> ConsumptionReport | None:
     # One bill per end date, because that date identifies a page.
     bills = list(
-        Bill.objects.filter(supply=supply, is_adjustment=False)
-        .order_by("period_end", "-created_at")
-        .distinct("period_end")
+        list_regular_bills(supply).order_by("period_end", "-created_at").distinct("period_end")
     )
     if not bills:
         return None
@@ -93,13 +88,13 @@ def build_bill_report(supply: Supply, day: date) -> ConsumptionReport | None:
         previous_date=bills[index - 1].period_end if index > 0 else None,
         next_date=bills[index + 1].period_end if index + 1 < len(bills) else None,
     )
-    return build_report(supply, page, RangeCost(float(bill.total_eur)), float(bill.energy_kwh))
+    grid = load_hour_grid(supply, page.days, COMPARISON_SOURCES)
+    return build_report(page, grid, RangeCost(float(bill.total_eur)), float(bill.energy_kwh))
 
 
 def build_report(
-    supply: Supply, page: ChartPage, cost: RangeCost, billed_kwh: float | None = None
+    page: ChartPage, grid: HourGrid, cost: RangeCost, billed_kwh: float | None = None
 ) -> ConsumptionReport:
-    grid = load_hour_grid(supply, page.days, COMPARISON_SOURCES)
     reading_dates = grid.calendar.date[~np.isnan(grid.import_kwh)]
     has_monthly_buckets = page.days.end - page.days.start > MAX_DAILY_PAGE_LENGTH
     return ConsumptionReport(
