@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import {
+  type ChartSelection,
+  ViewSelector,
+} from "@/components/charts/view-selector";
 import { QueryState } from "@/components/query-state";
 import { ScrollContent } from "@/components/screen/scroll-content";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useApi } from "@/lib/runtime";
 import { useSupply } from "@/lib/supply";
@@ -16,10 +18,9 @@ import { Report } from "./_/report";
 
 const VIEWS = ["month", "year", "bill"] as const;
 
-type Selection = { view: (typeof VIEWS)[number]; date?: string };
+type Selection = ChartSelection<(typeof VIEWS)[number]>;
 
 export function ConsumptionScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const supplyId = useSupply().id;
   const [selection, setSelection] = useState<Selection>({ view: "month" });
@@ -32,14 +33,10 @@ export function ConsumptionScreen() {
   return (
     <ScrollContent isRefreshable>
       <MeterAttentionCard />
-      <SegmentedControl
-        label={t("consumption.view")}
-        options={VIEWS.map(view => ({
-          value: view,
-          label: t(`consumption.views.${view}`),
-        }))}
-        value={selection.view}
-        onChange={view => setSelection({ view })}
+      <ViewSelector
+        views={VIEWS}
+        selection={selection}
+        onChange={setSelection}
       />
       <QueryState query={consumptionQuery} isInline>
         {({ report }) =>

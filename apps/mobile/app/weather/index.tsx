@@ -2,11 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PageNavigator } from "@/components/charts/page-navigator";
+import {
+  type ChartSelection,
+  ViewSelector,
+} from "@/components/charts/view-selector";
 import { QueryState } from "@/components/query-state";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/lib/format";
 import { useApi } from "@/lib/runtime";
@@ -18,7 +21,7 @@ import { WeatherChart } from "./_/weather-chart";
 
 const VIEWS = ["month", "year"] as const;
 
-type Selection = { view: (typeof VIEWS)[number]; date?: string };
+type Selection = ChartSelection<(typeof VIEWS)[number]>;
 
 export function WeatherScreen() {
   const { t } = useTranslation();
@@ -32,14 +35,10 @@ export function WeatherScreen() {
   );
   return (
     <ScrollContent isRefreshable>
-      <SegmentedControl
-        label={t("consumption.view")}
-        options={VIEWS.map(view => ({
-          value: view,
-          label: t(`consumption.views.${view}`),
-        }))}
-        value={selection.view}
-        onChange={view => setSelection({ view })}
+      <ViewSelector
+        views={VIEWS}
+        selection={selection}
+        onChange={setSelection}
       />
       <QueryState query={weatherQuery} isInline>
         {report => (
