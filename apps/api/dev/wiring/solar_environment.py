@@ -1,1 +1,7 @@
-ENVIRONMENT_DEFAULTS: dict[str, str] = {}
+from dev.wiring import FAKES_URL
+
+ENVIRONMENT_DEFAULTS = {
+    "HUAWEI_URL": f"{FAKES_URL}/huawei",
+    "SOLAX_URL": f"{FAKES_URL}/solax",
+    "FOXESS_URL": f"{FAKES_URL}/foxess",
+}

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from tarifaro.solar.consumers import SolarLiveConsumer
+
+websocket_urlpatterns = [
+    path("ws/supplies/<uuid:supply_id>/solar-live", SolarLiveConsumer.as_asgi()),
+]
