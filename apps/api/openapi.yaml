@@ -1235,6 +1235,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /solar-designs/{design_id}:
+    put:
+      operationId: solar_designs_update
+      parameters:
+      - in: path
+        name: design_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - solar-designs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SolarInstallationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SolarDesign'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: solar_designs_destroy
+      parameters:
+      - in: path
+        name: design_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - solar-designs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /solar-links:
+    post:
+      operationId: solar_links_create
+      description: Test the credentials with the maker, then create or replace the
+        supply's link.
+      tags:
+      - solar-links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SolarLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SolarLive'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /solar-links/{link_id}:
+    delete:
+      operationId: solar_links_destroy
+      description: Erase the credentials and the readings.
+      parameters:
+      - in: path
+        name: link_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - solar-links
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /summary:
     get:
       operationId: summary_retrieve
@@ -1597,6 +1704,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PowerOptions'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/solar-designs:
+    get:
+      operationId: supplies_solar_designs_list
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SolarDesign'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: supplies_solar_designs_create
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SolarInstallationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SolarDesign'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/solar-live:
+    get:
+      operationId: supplies_solar_live_retrieve
+      description: Return the stored readings. This does not poll the inverter.
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SolarLive'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /supplies/{supply_id}/solar-simulations:
+    post:
+      operationId: supplies_solar_simulations_create
+      description: Run an installation against the supply's hours, without saving
+        it.
+      parameters:
+      - in: path
+        name: supply_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - supplies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SolarInstallationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SolarSimulation'
           description: ''
         default:
           description: Error
@@ -3610,6 +3841,34 @@ components:
       - annual_saving_eur
       - fee_eur
       - payback_month_count
+    PowerFlows:
+      type: object
+      properties:
+        ts:
+          type: string
+          format: date-time
+        pv_w:
+          type: number
+          format: double
+          nullable: true
+        load_w:
+          type: number
+          format: double
+          nullable: true
+        grid_w:
+          type: number
+          format: double
+          nullable: true
+        battery_pct:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - battery_pct
+      - grid_w
+      - load_w
+      - pv_w
+      - ts
     PowerOption:
       type: object
       properties:
@@ -3996,6 +4255,373 @@ components:
       - id_token
       - nonce
       - provider
+    SolarChartPoint:
+      type: object
+      properties:
+        clock_minute:
+          type: integer
+        pv_w:
+          type: number
+          format: double
+          nullable: true
+        load_w:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - clock_minute
+      - load_w
+      - pv_w
+    SolarDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/SolarChartPoint'
+        production_kwh:
+          type: number
+          format: double
+          nullable: true
+        consumption_kwh:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - consumption_kwh
+      - date
+      - points
+      - production_kwh
+    SolarDesign:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kwp:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        tilt:
+          type: integer
+          readOnly: true
+          description: Degrees from horizontal.
+        azimuth:
+          type: integer
+          readOnly: true
+          description: 'Degrees clockwise from north: 180 is south.'
+        battery_kwh:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        cost_eur:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+          description: Null selects an indicative cost.
+        results:
+          allOf:
+          - $ref: '#/components/schemas/SolarDesignSummary'
+          readOnly: true
+        calculated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - azimuth
+      - battery_kwh
+      - calculated_at
+      - cost_eur
+      - id
+      - kwp
+      - results
+      - tilt
+    SolarDesignSummary:
+      type: object
+      properties:
+        production_kwh:
+          type: number
+          format: double
+        baseline_eur:
+          type: number
+          format: double
+          nullable: true
+        saving_eur:
+          type: number
+          format: double
+          nullable: true
+        payback_years:
+          type: number
+          format: double
+          nullable: true
+        is_best_case:
+          type: boolean
+      required:
+      - baseline_eur
+      - is_best_case
+      - payback_years
+      - production_kwh
+      - saving_eur
+    SolarEnergy:
+      type: object
+      properties:
+        production_kwh:
+          type: number
+          format: double
+        surplus_kwh:
+          type: number
+          format: double
+        self_consumption_percent:
+          type: integer
+          nullable: true
+        coverage_percent:
+          type: integer
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/SolarMonth'
+      required:
+      - coverage_percent
+      - months
+      - production_kwh
+      - self_consumption_percent
+      - surplus_kwh
+    SolarEstimate:
+      type: object
+      properties:
+        energy:
+          $ref: '#/components/schemas/SolarEnergy'
+        cost_eur:
+          type: number
+          format: double
+        lifetime_years:
+          type: integer
+        current_tariff:
+          allOf:
+          - $ref: '#/components/schemas/SolarSaving'
+          nullable: true
+        best_offer:
+          allOf:
+          - $ref: '#/components/schemas/SolarSaving'
+          nullable: true
+        is_best_case:
+          type: boolean
+        is_partial:
+          type: boolean
+        already_exports:
+          type: boolean
+      required:
+      - already_exports
+      - best_offer
+      - cost_eur
+      - current_tariff
+      - energy
+      - is_best_case
+      - is_partial
+      - lifetime_years
+    SolarInstallationRequest:
+      type: object
+      properties:
+        kwp:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 0
+        tilt:
+          type: integer
+          maximum: 90
+          minimum: 0
+          description: Degrees from horizontal.
+        azimuth:
+          type: integer
+          maximum: 360
+          minimum: 0
+          description: 'Degrees clockwise from north: 180 is south.'
+        battery_kwh:
+          type: number
+          format: double
+          maximum: 30
+          minimum: 0
+        cost_eur:
+          type: number
+          format: double
+          maximum: 200000
+          minimum: 0
+          nullable: true
+          description: Null selects an indicative cost.
+      required:
+      - azimuth
+      - battery_kwh
+      - cost_eur
+      - kwp
+      - tilt
+    SolarLinkRequest:
+      type: object
+      description: SolaX and FoxESS take token and serial_number. Huawei takes the
+        other credentials.
+      properties:
+        supply_id:
+          type: string
+          format: uuid
+        maker:
+          enum:
+          - huawei
+          - solax
+          - foxess
+          type: string
+          x-spec-enum-id: 072040321e701901
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: ^[!-~]+$
+        serial_number:
+          type: string
+          minLength: 1
+          maxLength: 60
+        username:
+          type: string
+          minLength: 1
+          maxLength: 100
+        password:
+          type: string
+          minLength: 1
+          maxLength: 100
+        server:
+          type: string
+          minLength: 1
+          maxLength: 30
+          pattern: ^[a-z0-9]+$
+        plant_name:
+          type: string
+          maxLength: 100
+      required:
+      - maker
+      - supply_id
+    SolarLinkState:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        maker:
+          enum:
+          - huawei
+          - solax
+          - foxess
+          type: string
+          x-spec-enum-id: 0619f103a2a3e493
+        status:
+          enum:
+          - ok
+          - auth_failed
+          - unreachable
+          type: string
+          x-spec-enum-id: 2c1fafb02b7408dc
+        last_reading:
+          allOf:
+          - $ref: '#/components/schemas/PowerFlows'
+          nullable: true
+        today:
+          $ref: '#/components/schemas/SolarDay'
+      required:
+      - id
+      - last_reading
+      - maker
+      - status
+      - today
+    SolarLive:
+      type: object
+      properties:
+        link:
+          allOf:
+          - $ref: '#/components/schemas/SolarLinkState'
+          nullable: true
+      required:
+      - link
+    SolarMonth:
+      type: object
+      properties:
+        month:
+          type: integer
+        production_kwh:
+          type: number
+          format: double
+        consumption_kwh:
+          type: number
+          format: double
+        covered_kwh:
+          type: number
+          format: double
+      required:
+      - consumption_kwh
+      - covered_kwh
+      - month
+      - production_kwh
+    SolarSaving:
+      type: object
+      properties:
+        offer:
+          $ref: '#/components/schemas/RankedOffer'
+        baseline_eur:
+          type: number
+          format: double
+        saving_eur:
+          type: number
+          format: double
+        battery_saving_eur:
+          type: number
+          format: double
+          nullable: true
+        payback_years:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - baseline_eur
+      - battery_saving_eur
+      - offer
+      - payback_years
+      - saving_eur
+    SolarSimulation:
+      type: object
+      properties:
+        missing_data:
+          enum:
+          - consumption
+          - annual_gas_kwh
+          - market_prices
+          - current_tariff
+          - current_surplus_price
+          - export_readings
+          - null
+          type: string
+          x-spec-enum-id: dc617a2323149eda
+          nullable: true
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/SolarEstimate'
+          nullable: true
+      required:
+      - estimate
+      - missing_data
     SpecialPrice:
       type: object
       properties:

@@ -3,5 +3,5 @@ from django.urls import path
 from tarifaro.solar.consumers import SolarLiveConsumer
 
 websocket_urlpatterns = [
-    path("ws/supplies/<uuid:supply_id>/solar-live", SolarLiveConsumer.as_asgi()),
+    path("supplies/<uuid:supply_id>/solar-live", SolarLiveConsumer.as_asgi()),
 ]

@@ -18,7 +18,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 def path(supply, post_link, solax):
     post_link()
     solax.reset()
-    return f"/ws/supplies/{supply.id}/solar-live"
+    return f"/supplies/{supply.id}/solar-live"
 
 
 @pytest.fixture

@@ -1,9 +1,6 @@
-from datetime import UTC, datetime
-
 from tarifaro.comparisons.current_cost import CurrentCost, calculate_current_cost
 from tarifaro.comparisons.household import Household, load_electricity_household
 from tarifaro.comparisons.models import MissingData
-from tarifaro.consumption.models import Source
 from tarifaro.pricing.electricity import ElectricityScenario
 from tarifaro.solar.design.energy import apply_installation, summarize_energy
 from tarifaro.solar.design.full_year import extend_to_full_year
@@ -46,19 +43,13 @@ def build_estimate(
     if installation.battery_kwh:
         panels_only_usage = apply_installation(usage, production_kwh, battery_kwh=0)
     savings = SavingCalculator(household, current, installation, installed_usage, panels_only_usage)
-    estimated_hour_count = (
-        window.hour_count
-        - household.supply.hours.filter(
-            source=Source.METER, hour_start__gte=datetime.fromtimestamp(usage.hour_starts[0], UTC)
-        ).count()
-    )
     return SolarEstimate(
         energy=summarize_energy(usage, installed_usage, production_kwh),
         cost_eur=installation.cost_eur,
         lifetime_years=LIFETIME_YEARS,
         current_tariff=savings.calculate_on_current_tariff(),
         best_offer=savings.calculate_on_best_offer(),
-        is_best_case=estimated_hour_count > MAX_ESTIMATED_SHARE * window.hour_count,
+        is_best_case=window.estimated_hour_count > MAX_ESTIMATED_SHARE * window.hour_count,
         is_partial=window.is_partial,
         already_exports=household.scenario.has_export,
     )
