@@ -37,9 +37,6 @@ class MeterLink(UuidModel):
     next_run_at = models.DateTimeField(null=True, db_index=True)
     is_running = models.BooleanField(default=False)
     checked_at = models.DateTimeField(null=True)
-    # The contracted power that Datadis last reported.
-    contract_p1_kw = models.DecimalField(max_digits=5, decimal_places=3, null=True)
-    contract_p2_kw = models.DecimalField(max_digits=5, decimal_places=3, null=True)
 
     class Meta:
         constraints = [

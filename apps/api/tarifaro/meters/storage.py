@@ -53,11 +53,8 @@ def store_maximum_demand(
 
 
 def store_contracted_power(link: MeterLink, p1_kw: Decimal, p2_kw: Decimal, now: datetime) -> None:
-    """Datadis lags behind a change, so a power that the user entered stands until it changes."""
-    if (p1_kw, p2_kw) == (link.contract_p1_kw, link.contract_p2_kw):
-        return
+    """The distributor's record replaces a power that was typed or taken from an old bill."""
+    powers = {"power_p1_kw": p1_kw, "power_p2_kw": p2_kw}
     with lock_link(link):
-        MeterLink.objects.filter(id=link.id).update(contract_p1_kw=p1_kw, contract_p2_kw=p2_kw)
-        Supply.objects.filter(id=link.supply_id).update(
-            power_p1_kw=p1_kw, power_p2_kw=p2_kw, data_changed_at=now
-        )
+        outdated = Supply.objects.filter(id=link.supply_id).exclude(**powers)
+        outdated.update(**powers, data_changed_at=now)

@@ -164,13 +164,14 @@ def test_operator_nif_is_not_sent_as_the_authorized_nif(datadis, supply, run_sch
     assert supply.hours.count() == 24
 
 
-def test_power_entered_after_a_sync_stands(client, supply, meter, run_scheduler):
+def test_daily_sync_corrects_the_power_of_an_earlier_bill(client, supply, meter, run_scheduler):
+    meter.powers_kw = (3.3, 3.3)
     run_scheduler()
-    client.patch(f"/supplies/{supply.id}", {"power_p1_kw": 3.45})
+    client.patch(f"/supplies/{supply.id}", {"power_p1_kw": 5.8, "power_p2_kw": 5.8})
 
     run_scheduler(hours=25)
 
-    assert get_powers(supply) == (Decimal("3.45"), Decimal("4.6"))
+    assert get_powers(supply) == (Decimal("3.3"), Decimal("3.3"))
 
 
 def test_supply_is_matched_by_cups(datadis, supply, meter, run_scheduler):

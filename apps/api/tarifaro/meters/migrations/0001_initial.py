@@ -44,8 +44,6 @@ class Migration(migrations.Migration):
                 ('next_run_at', models.DateTimeField(db_index=True, null=True)),
                 ('is_running', models.BooleanField(default=False)),
                 ('checked_at', models.DateTimeField(null=True)),
-                ('contract_p1_kw', models.DecimalField(decimal_places=3, max_digits=5, null=True)),
-                ('contract_p2_kw', models.DecimalField(decimal_places=3, max_digits=5, null=True)),
                 ('supply', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, related_name='meter_link', to='supplies.supply')),
             ],
         ),
