@@ -10,6 +10,7 @@ from tarifaro.bills.models import Bill
 from tarifaro.pricing.calendar import classify_hours
 from tarifaro.pricing.standard_profile import sum_by_period
 from tarifaro.pricing.zones import CANARIES, CEUTA_AND_MELILLA, MAINLAND
+from tests.bills.conftest import NOVEMBER_VALUES
 from tests.factories import TariffFactory, create_hours
 
 
@@ -73,6 +74,12 @@ def test_reading_replaces_an_estimate(supply, post_bill, get_comparison):
     create_hours(supply, day_count=10, end=date(2026, 12, 1))
 
     assert get_comparison()["window"]["estimated_hour_count"] == 480
+
+
+def test_misprinted_future_date_gives_no_future_estimates(scan_qr, confirm_draft, get_comparison):
+    confirm_draft(scan_qr(iniA="2026-11-30", finF="2027-11-30", iniF=None), **NOVEMBER_VALUES)
+
+    assert get_comparison()["window"]["end"] == "2026-11-30"
 
 
 def test_adjustment_gives_no_estimates(supply, scan_qr, confirm_draft):

@@ -76,6 +76,10 @@ def test_prices_that_do_not_reproduce_the_bill_are_not_usable(overrides):
     assert not read_qr(**overrides).has_usable_prices
 
 
+def test_small_surcharge_in_the_subtotal_leaves_the_prices_usable():
+    assert read_qr(impEner="41.85").has_usable_prices
+
+
 def test_whole_kwh_rounding_is_not_a_discount():
     bill = read_qr(impEner="41.20")
 

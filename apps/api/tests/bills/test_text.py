@@ -92,6 +92,12 @@ def test_rectifying_bill_is_an_adjustment():
     assert read_edited_bill("IBERDROLA", "Factura rectificativa\nIBERDROLA").is_adjustment
 
 
+def test_legal_notice_about_gas_does_not_make_a_combined_bill():
+    bill = read_edited_bill("IBERDROLA", "Ley 34/1998, del sector de hidrocarburos\nIBERDROLA")
+
+    assert (bill.kind, bill.total_eur) == ("electricity", 85.22)
+
+
 def test_catalan_labels_are_read():
     bill = read_text_bill(
         "Període de facturació: del 30 d'abril de 2026 al 31 de maig de 2026 (31 dies)\n"

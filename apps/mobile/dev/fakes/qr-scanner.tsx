@@ -7,9 +7,9 @@ import type { QrScanner, QrViewfinderProps } from "@/lib/service-types/camera";
 
 export const SAMPLE_QR_TEXT = [
   "https://comparador.cnmc.gob.es/comparador/QRE?cp=28001&cups=ES0021000000000001RK",
-  "com=R2-515&tc=E0&tf=N&iniF=2026-10-31&finF=2026-11-30&imp=74.87",
-  "pP1=4.6&pP2=4.6&pmaxP1=3.9&pmaxP2=3.1&prP1=36.5&prP2=7.3&impPot=16.56",
-  "cfP1=80&cfP2=70&cfP3=150&prE1=0.2&prE2=0.14&prE3=0.1&impEner=40.80",
+  "com=R2-515&tc=E0&tf=N&iniF=2026-10-31&finF=2026-11-30&imp=95.26",
+  "pP1=4.6&pP2=4.6&pmaxP1=3.9&pmaxP2=3.1&prP1=39.42&prP2=16.79&impPot=21.25",
+  "cfP1=80&cfP2=70&cfP3=150&prE1=0.242&prE2=0.178&prE3=0.136&impEner=52.22",
   "iniA=2025-11-30&caP1=1000&caP2=900&caP3=1750&finContrato=2027-05-31",
 ].join("&");
 

@@ -27,7 +27,7 @@ export const bills = {
   form: {
     period_start: "From",
     period_end: "To",
-    total_eur: "Total with taxes (€)",
+    total_eur: "Bill total (€)",
     energy_kwh: "Consumption (kWh)",
     contract_end: "Contract end",
     penalty_end: "Exit penalty until",

@@ -14,10 +14,10 @@ export const compare = {
     "You already have the best tariff: none of these offers would cost you less.",
   basis_one: "{{count}} offer · {{hours}} hours from your meter",
   basis_other: "{{count}} offers · {{hours}} hours from your meter",
-  billBasis_one: "{{count}} offer · {{consumption}} a year by your bills",
-  billBasis_other: "{{count}} offers · {{consumption}} a year by your bills",
+  billBasis_one: "{{count}} offer · {{consumption}} a year from your bills",
+  billBasis_other: "{{count}} offers · {{consumption}} a year from your bills",
   gasBillBasis:
-    "{{consumption}} a year by your bills · consumption band {{band}}",
+    "{{consumption}} a year from your bills · consumption band {{band}}",
   estimated: "Estimate",
   estimatedHint:
     "We spread your kWh over the hours like an average home. Your meter is more exact.",

@@ -27,7 +27,7 @@ export const bills = {
   form: {
     period_start: "Desde",
     period_end: "Hasta",
-    total_eur: "Total con impuestos (€)",
+    total_eur: "Total factura (€)",
     energy_kwh: "Consumo (kWh)",
     contract_end: "Fin del contrato",
     penalty_end: "Permanencia hasta",

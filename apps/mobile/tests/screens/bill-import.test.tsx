@@ -38,7 +38,7 @@ async function saveBill(api, buttonName = "Guardar factura") {
 test("confirming a scanned bill saves the prefilled fields with the edits", async () => {
   const api = await scanBill();
 
-  await fillField("Total con impuestos (€)", "70,5");
+  await fillField("Total factura (€)", "70,5");
 
   expect(await saveBill(api)).toMatchObject({
     supply_id: "supply-1",

@@ -1,5 +1,6 @@
 """Recognizes the text of a scanned or photographed page with Tesseract."""
 
+import os
 import re
 from itertools import groupby
 from typing import NamedTuple
@@ -14,6 +15,9 @@ TIMEOUT_SECONDS = 45
 OPTIONS = "--psm 6 -c tessedit_do_invert=0"
 MIN_NUMBER_CONFIDENCE = 75
 MIN_UPRIGHT_CONFIDENCE = 80
+
+# Tesseract's threads spin, which slows it down when workers share the cores.
+os.environ.setdefault("OMP_THREAD_LIMIT", "1")
 
 
 class RecognizedWord(NamedTuple):

@@ -12,6 +12,10 @@ KIND_PATTERNS: dict[BillKind, str] = {
     "electricity": r"2\.0 ?td|potenci[ae]s? (?:contra|punta|factur)|termino (?:de )?potencia",
     "gas": r"hidrocarbur|impto\.? ?hc|\brl\.? ?[123]\b|(?:consumo|energia|fijo) gas\b",
 }
+CHARGE_PATTERNS: dict[BillKind, str] = {
+    "electricity": r"\d ?kw\b|\(kw\)",
+    "gas": r"(?:hidrocarbur|impto\.? ?hc|(?:consumo|energia|fijo|total) gas\b).*\d ?(?:kwh|eur)",
+}
 CUPS_PATTERN = r"\bes ?((?:[\doil] ?){16})([a-z]) ?([a-z])(?: ?([\do])([fprcxyz]))?\b"
 # Text recognition confuses these. The check letters tell whether the correction is right.
 DIGIT_CORRECTIONS = str.maketrans("oil", "011")
@@ -22,7 +26,10 @@ ADDRESS_PATTERN = (
 
 
 def list_kinds(text: str) -> list[BillKind]:
-    return [kind for kind, pattern in KIND_PATTERNS.items() if re.search(pattern, text)]
+    """Return both kinds only for a bill that charges for both: notices mention the other too."""
+    kinds = [kind for kind, pattern in KIND_PATTERNS.items() if re.search(pattern, text)]
+    charged_kinds = [kind for kind in kinds if re.search(CHARGE_PATTERNS[kind], text)]
+    return charged_kinds or kinds[:1]
 
 
 def declares_unsupported_toll(text: str) -> bool:
