@@ -7,8 +7,8 @@ export const bills = {
   latest: "Your latest bill",
   total: "Total, with taxes",
   until: "To {{date}}",
-  usage_one: "{{energy}} in {{count}} day",
-  usage_other: "{{energy}} in {{count}} days",
+  usage_one: "{{energy}} in {{count}}\u00a0day",
+  usage_other: "{{energy}} in {{count}}\u00a0days",
   contract: "Contract",
   adjustment: "Corrects another bill",
   adjustmentHint:

@@ -7,8 +7,8 @@ export const bills = {
   latest: "Tu última factura",
   total: "Total, con impuestos",
   until: "Hasta el {{date}}",
-  usage_one: "{{energy}} en {{count}} día",
-  usage_other: "{{energy}} en {{count}} días",
+  usage_one: "{{energy}} en {{count}}\u00a0día",
+  usage_other: "{{energy}} en {{count}}\u00a0días",
   contract: "Contrato",
   adjustment: "Corrige otra factura",
   adjustmentHint:

@@ -37,6 +37,25 @@ class BillPrices:
     has_usable_prices: bool = False
 
 
+def build_electricity_prices(
+    energy_prices: list[float] | None,
+    power_prices: list[float] | None,
+    discount_percent: float | None,
+    is_reliable: bool,
+) -> BillPrices:
+    energy_p1, energy_p2, energy_p3 = energy_prices or (None, None, None)
+    power_p1, power_p2 = power_prices or (None, None)
+    return BillPrices(
+        energy_price_p1=energy_p1,
+        energy_price_p2=energy_p2,
+        energy_price_p3=energy_p3,
+        power_price_p1=power_p1,
+        power_price_p2=power_p2,
+        energy_discount_percent=discount_percent or None,
+        has_usable_prices=is_reliable and None not in (energy_p1, power_p1, discount_percent),
+    )
+
+
 @dataclass(frozen=True)
 class AccumulatedEnergy:
     """The consumption after `start`, through `end`."""

@@ -1,7 +1,7 @@
 """Reads a QR code's unit prices, and checks them against its subtotals."""
 
 from tarifaro.bills.extraction.qr.code import QrCode
-from tarifaro.bills.extraction.results import BillPrices
+from tarifaro.bills.extraction.results import BillPrices, build_electricity_prices
 from tarifaro.pricing.money import DAYS_PER_YEAR
 
 # Fixed prices by period, and one fixed price; both without a monthly fee.
@@ -15,19 +15,13 @@ MAX_SURCHARGE_RATE = 0.03
 
 
 def read_prices(code: QrCode) -> BillPrices:
-    energy_prices, power_prices = read_energy_prices(code), read_daily_power_prices(code)
-    energy_p1, energy_p2, energy_p3 = energy_prices or (None, None, None)
-    power_p1, power_p2 = power_prices or (None, None)
     is_fixed = code.get_text("tc") in FIXED_CONTRACT_TYPES
     discount_percent = calculate_discount_percent(code) if is_fixed else None
-    return BillPrices(
-        energy_price_p1=energy_p1,
-        energy_price_p2=energy_p2,
-        energy_price_p3=energy_p3,
-        power_price_p1=power_p1,
-        power_price_p2=power_p2,
-        energy_discount_percent=discount_percent or None,
-        has_usable_prices=discount_percent is not None and has_consistent_power_prices(code),
+    return build_electricity_prices(
+        read_energy_prices(code),
+        read_daily_power_prices(code),
+        discount_percent,
+        is_reliable=has_consistent_power_prices(code),
     )
 
 
@@ -67,8 +61,6 @@ def find_power_day_count(code: QrCode) -> int | None:
 
 
 def has_consistent_power_prices(code: QrCode) -> bool:
-    if read_daily_power_prices(code) is None:
-        return False
     is_checkable = code.get_number("impPot") and not has_price_change(code)
     return not is_checkable or find_power_day_count(code) is not None
 

@@ -1,7 +1,12 @@
 import re
 from dataclasses import asdict, replace
 
-from tarifaro.bills.extraction.results import BillPrices, BillWarning, ExtractedBill
+from tarifaro.bills.extraction.results import (
+    BillPrices,
+    BillWarning,
+    ExtractedBill,
+    build_electricity_prices,
+)
 from tarifaro.bills.extraction.text import amounts, charges, items, power
 from tarifaro.bills.extraction.text.charges import Charge
 from tarifaro.bills.extraction.text.energy import find_energy
@@ -79,18 +84,11 @@ def read_prices(
     energy_groups: list[list[Charge]] | None,
     power_groups: list[list[Charge]] | None,
 ) -> BillPrices:
-    energy_p1, energy_p2, energy_p3 = list_latest_prices(energy_groups) or (None, None, None)
-    power_p1, power_p2 = list_latest_prices(power_groups) or (None, None)
-    discount_percent = amounts.calculate_discount_percent(text, energy_charges)
-    return BillPrices(
-        energy_price_p1=energy_p1,
-        energy_price_p2=energy_p2,
-        energy_price_p3=energy_p3,
-        power_price_p1=power_p1,
-        power_price_p2=power_p2,
-        energy_discount_percent=discount_percent or None,
-        has_usable_prices=None not in (energy_groups, power_groups, discount_percent)
-        and not re.search(VARIABLE_PRICE_PATTERN, text),
+    return build_electricity_prices(
+        list_latest_prices(energy_groups),
+        list_latest_prices(power_groups),
+        amounts.calculate_discount_percent(text, energy_charges),
+        is_reliable=not re.search(VARIABLE_PRICE_PATTERN, text),
     )
 
 
