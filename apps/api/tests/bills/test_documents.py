@@ -1,6 +1,7 @@
 import pytest
 
 from dev.demo.pdf import Page, build_pdf
+from tarifaro.bills.documents.preprocessing import find_line_angle
 from tests.bills.builders import (
     LAYOUTS,
     LEGAL_NOTICE,
@@ -9,6 +10,7 @@ from tests.bills.builders import (
     build_qr_text,
     build_scanned_pdf,
     build_text_pdf,
+    render_pages,
 )
 
 
@@ -47,6 +49,14 @@ def test_rotated_photo_is_recognized(recognize_file, layout_name, rotation, imag
     draft = recognize_file(build_photo(build_text_pdf(layout_name), image_format, **rotation))
 
     assert_layout_is_read(draft, layout_name)
+
+
+def test_vertical_rules_are_not_taken_for_lines_of_text():
+    [page] = render_pages(build_text_pdf("iberdrola"), 150)
+    for left in range(50, page.width, 200):
+        page.paste(0, (left, 0, left + 6, page.height))
+
+    assert find_line_angle(page) == pytest.approx(0, abs=0.3)
 
 
 def test_upload_answers_before_text_is_recognized(upload_file, monkeypatch):

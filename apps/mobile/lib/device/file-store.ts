@@ -3,6 +3,8 @@ import { Directory, File, Paths } from "expo-file-system";
 import type { FileStore } from "@/lib/service-types/files";
 
 const ROOT_NAME = "user-files";
+// Where expo-document-picker, expo-image-picker and expo-print leave copies of the user's files.
+const CACHE_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker", "Print"];
 
 function deleteIfExists(directory: Directory): void {
   if (directory.exists) directory.delete();
@@ -30,5 +32,8 @@ export const fileStore: FileStore = {
 
   async deleteAllFiles() {
     deleteIfExists(new Directory(Paths.document, ROOT_NAME));
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      deleteIfExists(new Directory(Paths.cache, name));
+    }
   },
 };

@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { fileSharer } from "@/lib/device/file-sharer";
@@ -35,6 +35,15 @@ test("deleting all files leaves none", async () => {
   await fileStore.deleteAllFiles();
 
   expect(await fileStore.findFile("export.zip")).toBeNull();
+});
+
+test("deleting all files removes a picker's copy", async () => {
+  const copy = new File(Paths.cache, "DocumentPicker", "bill.pdf");
+  copy.create({ intermediates: true });
+
+  await fileStore.deleteAllFiles();
+
+  expect(copy.exists).toBe(false);
 });
 
 test("sharing passes the MIME type to the share sheet", async () => {

@@ -9,6 +9,8 @@ BACKGROUND_FACTOR = 16
 WHITE = 255
 # A pixel at or above this share of the paper's brightness is paper.
 PAPER_LEVEL = 0.88
+# Keeps the noise of a nearly black area from becoming ink.
+NOISE_LEVEL = 10
 MAX_SKEW_DEGREES = 20
 BAND_HEIGHT_PIXELS = 240
 
@@ -26,16 +28,18 @@ def flatten_lighting(page: Image.Image) -> Image.Image:
     small = page.reduce(BACKGROUND_FACTOR)
     closed = small.filter(ImageFilter.MaxFilter(5)).filter(ImageFilter.MinFilter(7))
     background = np.asarray(closed.resize(page.size, Image.Resampling.BILINEAR), np.float32)
-    ratio = np.asarray(page, np.float32) / np.maximum(background * PAPER_LEVEL, 1)
+    ratio = (np.asarray(page, np.float32) + NOISE_LEVEL) / (background * PAPER_LEVEL + NOISE_LEVEL)
     return Image.fromarray((np.minimum(ratio, 1) * WHITE).astype(np.uint8))
 
 
 def find_line_angle(page: Image.Image) -> float:
-    """Return the rotation, in degrees, after which rows of ink and of paper alternate most."""
+    """Return the rotation, in degrees, after which rows of text and of paper alternate most."""
     ink = ImageOps.invert(page.reduce(THUMBNAIL_FACTOR))
 
     def measure_row_contrast(angle: float) -> float:
-        row_sums = np.asarray(ink.rotate(angle, expand=True)).sum(axis=1, dtype=np.float64)
+        # Sums the strokes that a row crosses, so that a table's rule does not count as a line.
+        pixels = np.asarray(ink.rotate(angle, expand=True), np.int16)
+        row_sums = np.abs(np.diff(pixels, axis=1)).sum(axis=1)
         return float(np.square(np.diff(row_sums)).sum())
 
     skews = range(-MAX_SKEW_DEGREES, MAX_SKEW_DEGREES + 1)

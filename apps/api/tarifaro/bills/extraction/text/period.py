@@ -11,7 +11,7 @@ CALENDAR_DAYS_LABEL = r"factura de los dias:? "
 LABELS_THAT_INCLUDE_START_DAY = (ELECTRICITY_LABEL, CALENDAR_DAYS_LABEL)
 GENERAL_LABELS = (
     # The dates can stand under the label, among other columns.
-    r"period[oe] (?:de facturacion?|de consumo?|facturado)[^\n?]{0,80}?\n?[^\n?]{0,60}?",
+    r"period[oe] (?:de facturacion?|de consumo?|facturado)(?:[^\n?]{0,80}\n)??[^\n?]{0,60}?",
     CALENDAR_DAYS_LABEL,
     r"period[oe]: ",
 )
