@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { DeleteButton } from "@/components/delete-button";
 import { getSupplyBillsDirectory } from "@/lib/bills";
+import { removeInverterCredentials } from "@/lib/inverter-credentials";
 import { useApi, useServices } from "@/lib/runtime";
 
 type DeleteSupplyButtonProps = { supplyId: string; onDeleted: () => void };
@@ -11,11 +12,12 @@ export function DeleteSupplyButton({
   onDeleted,
 }: DeleteSupplyButtonProps) {
   const { t } = useTranslation();
-  const { fileStore } = useServices();
+  const { fileStore, secureStorage } = useServices();
   const request = useApi().useMutation("delete", "/supplies/{supply_id}");
 
   async function deleteSupply(): Promise<void> {
     await request.mutateAsync({ params: { path: { supply_id: supplyId } } });
+    await removeInverterCredentials(secureStorage, supplyId);
     await fileStore.deleteDirectory(getSupplyBillsDirectory(supplyId));
   }
 
