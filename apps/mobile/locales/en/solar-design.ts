@@ -38,6 +38,8 @@ export const solarDesign = {
       "At a cost of {{cost}}, it would take at least {{years}}\u00a0years to pay for itself.",
     neverPaysBack:
       "At a cost of {{cost}}, it doesn't pay for itself in the {{years}}\u00a0years that panels last.",
+    paysBackAfterSwitch:
+      "If you switch to the best offer, it could in {{years}}\u00a0years.",
     surplusUnpaid:
       "This leaves out your surplus, because we don't know what this tariff pays for it.",
     partial:

@@ -40,6 +40,8 @@ export const solarDesign = {
       "Con un coste de {{cost}}, tardarías al menos {{years}}\u00a0años en recuperar la inversión.",
     neverPaysBack:
       "Con un coste de {{cost}}, no recuperas la inversión en los {{years}}\u00a0años que duran unas placas.",
+    paysBackAfterSwitch:
+      "Si cambias a la mejor oferta, podrías recuperarla en {{years}}\u00a0años.",
     surplusUnpaid:
       "No incluye los excedentes, porque no sabemos a cuánto los paga esta tarifa.",
     partial:

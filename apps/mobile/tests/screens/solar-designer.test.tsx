@@ -66,6 +66,11 @@ test("the designer shows payback, production, self-consumption and the best offe
 
 test.each([
   [
+    "pays back only after a switch",
+    { current_tariff: buildSolarSaving({ payback_years: null }) },
+    /podrías recuperarla en 16,2 años/,
+  ],
+  [
     "never pays back",
     { current_tariff: buildSolarSaving({ payback_years: null }) },
     /no recuperas la inversión/,

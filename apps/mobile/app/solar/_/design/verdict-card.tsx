@@ -18,6 +18,7 @@ export function VerdictCard({ estimate }: VerdictCardProps) {
 
   const context = estimate.is_best_case ? "bestCase" : undefined;
   const cost = formatter.formatEuros(estimate.cost_eur);
+  const bestOfferYears = estimate.best_offer?.payback_years ?? null;
   return (
     <Card variant="brand" className="gap-2">
       <MainFigure
@@ -39,6 +40,13 @@ export function VerdictCard({ estimate }: VerdictCardProps) {
               years: formatter.formatNumber(saving.payback_years, 1),
             })}
       </Text>
+      {saving.payback_years === null && bestOfferYears !== null && (
+        <Text className="text-brand-foreground">
+          {t("solarDesign.verdict.paysBackAfterSwitch", {
+            years: formatter.formatNumber(bestOfferYears, 1),
+          })}
+        </Text>
+      )}
       {saving.offer.badges.includes("surplus_price_unknown") && (
         <Text variant="caption" className="text-brand-muted">
           {t("solarDesign.verdict.surplusUnpaid")}
