@@ -2,6 +2,7 @@ from datetime import datetime
 
 from django.urls import URLPattern, URLResolver
 
+from dev.demo.stations.seed import seed_stations
 from tarifaro.accounts.models import User
 
 # Served under /fakes/.
@@ -14,3 +15,4 @@ def seed_once(user: User, now: datetime) -> None:
 
 def seed_on_start(now: datetime) -> None:
     """Runs on every `npm run dev`."""
+    seed_stations(now)
