@@ -1,1 +1,129 @@
-export const map = { tab: "Mapa" };
+export const map = {
+  tab: "Mapa",
+  fuel: {
+    title: "Gasolineras",
+    name: "Gasolinera",
+    groupTitle: "Gasolineras en este punto",
+    count_one: "1 gasolinera",
+    count_other: "{{number}} gasolineras",
+    marker_one: "Gasolinera a {{value}}",
+    marker_other: "{{count}} gasolineras desde {{value}}",
+    bestOrder: "Precio",
+    publishedAt: "Precios del {{time}}",
+    empty: "Ninguna gasolinera vende este carburante aquí",
+    missing:
+      "Esta gasolinera ha dejado de publicar precios. Puede que haya cerrado.",
+    source:
+      "Precios: Ministerio para la Transición Ecológica y el Reto Demográfico.",
+  },
+  ev: {
+    title: "Cargadores",
+    name: "Cargador",
+    groupTitle: "Cargadores en este punto",
+    count_one: "1 cargador",
+    count_other: "{{number}} cargadores",
+    marker_one: "Cargador de {{value}}",
+    marker_other: "{{count}} cargadores de hasta {{value}}",
+    bestOrder: "Potencia",
+    publishedAt: "Cargadores: datos del {{time}}",
+    empty: "No hay cargadores así en esta zona",
+    missing:
+      "Este cargador ya no está en el registro oficial. Puede que lo hayan retirado.",
+    source: "Cargadores: Dirección General de Tráfico (CC BY 4.0).",
+  },
+  filters: {
+    kind: "Qué buscas",
+    fuel: "Carburante",
+    connector: "Conector",
+    minPower: "Potencia mínima",
+    anyPower: "Cualquiera",
+    fromPower: "Desde {{powerKw}}\u00a0kW",
+  },
+  fuels: {
+    gasoline_95: "Gasolina 95",
+    gasoline_95_premium: "Gasolina 95 prémium",
+    gasoline_98: "Gasolina 98",
+    diesel: "Diésel",
+    diesel_premium: "Diésel prémium",
+    renewable_diesel: "Diésel renovable",
+    agricultural_diesel: "Gasóleo agrícola (B)",
+    lpg: "Autogás (GLP)",
+    cng: "Gas natural comprimido (GNC)",
+    lng: "Gas natural licuado (GNL)",
+    hydrogen: "Hidrógeno",
+    adblue: "AdBlue",
+  },
+  connectors: {
+    any: "Cualquiera",
+    type_2: "Tipo 2",
+    ccs2: "CCS2",
+    chademo: "CHAdeMO",
+    schuko: "Schuko",
+    other: "Otro",
+  },
+  units: { litre: "el litro", kilogram: "el kilo" },
+  unitSuffixes: { litre: "/l", kilogram: "/kg" },
+  order: { label: "Ordenar por", distance: "Distancia" },
+  origins: {
+    user: "Distancias en línea recta desde tu ubicación.",
+    supply:
+      "Distancias en línea recta desde el código postal de tu suministro.",
+    map: "Distancias en línea recta desde el centro del mapa.",
+  },
+  cheapest: "La más barata",
+  unknownPowerShort: "?\u00a0kW",
+  stale: "Sin actualizar",
+  lastResults: "Última consulta",
+  truncated:
+    "La lista muestra los {{number}} primeros resultados. Acerca el mapa para ver el resto.",
+  emptyHint: "Mueve o aleja el mapa, o cambia el filtro.",
+  noData: {
+    title: "Aún no tenemos estos datos",
+    message: "Vuelve a mirar dentro de un rato.",
+  },
+  zoomIn: "Acercar",
+  zoomOut: "Alejar",
+  locate: "Ir a mi ubicación",
+  locationFailed:
+    "No te localizamos en España. Revisa la ubicación y su permiso en los ajustes del móvil.",
+  attribution: "© IGN · GeoNames",
+  tileSources:
+    "Mapa elaborado con datos del Instituto Geográfico Nacional y GeoNames (CC BY 4.0) y de Natural Earth.",
+  station: {
+    prices: "Todos los precios",
+    taxIncluded: "Impuestos incluidos",
+    noPrices:
+      "Esta gasolinera no publica precios de los carburantes que comparamos.",
+    maxPower: "Potencia máxima",
+    unknownPower: "Sin dato",
+    operator: "Operador: {{name}}",
+    connectors: "Conectores",
+    askOperator: "Consulta el precio y si están libres en la app del operador.",
+    connectorCount_one: "1 conector",
+    connectorCount_other: "{{count}} conectores",
+    copyAddress: "Copiar la dirección",
+  },
+  hours: {
+    title: "Horario",
+    everyDay: "Todos los días",
+    dayRange: "De {{first}} a {{last}}",
+    allDay: "24\u00a0horas",
+    unknown: "No ha publicado su horario.",
+  },
+  saved: {
+    title: "Lugares guardados",
+    add: "Guardar {{name}}",
+    remove: "Quitar {{name}} de guardados",
+    missing: "Ya no aparece",
+    empty: {
+      title: "Aún no has guardado ninguno",
+      message:
+        "Toca la estrella de una gasolinera o un cargador y lo tendrás aquí, también sin conexión.",
+      action: "Buscar en el mapa",
+    },
+  },
+  errors: {
+    saved_place_limit:
+      "Ya tienes {{max_count}} lugares guardados. Quita alguno para guardar otro.",
+  },
+};
