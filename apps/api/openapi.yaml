@@ -1207,6 +1207,81 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /saved-places:
+    get:
+      operationId: saved_places_list
+      tags:
+      - saved-places
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SavedPlaceEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /saved-places/{kind}/{external_id}:
+    put:
+      operationId: saved_places_update
+      parameters:
+      - in: path
+        name: external_id
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: kind
+        schema:
+          type: string
+        required: true
+      tags:
+      - saved-places
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: saved_places_destroy
+      parameters:
+      - in: path
+        name: external_id
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: kind
+        schema:
+          type: string
+        required: true
+      tags:
+      - saved-places
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /social-discount/assessments:
     post:
       operationId: social_discount_assessments_create
@@ -1336,6 +1411,167 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /stations:
+    get:
+      operationId: stations_area_retrieve
+      parameters:
+      - in: query
+        name: connector
+        schema:
+          enum:
+          - any
+          - type_2
+          - ccs2
+          - chademo
+          - schuko
+          - other
+          type: string
+          x-spec-enum-id: 7314f4b87a80dba0
+          default: any
+          minLength: 1
+      - in: query
+        name: east
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: fuel
+        schema:
+          enum:
+          - gasoline_95
+          - gasoline_95_premium
+          - gasoline_98
+          - diesel
+          - diesel_premium
+          - renewable_diesel
+          - agricultural_diesel
+          - lpg
+          - cng
+          - lng
+          - hydrogen
+          - adblue
+          type: string
+          x-spec-enum-id: 3e0cc25e76a82be1
+          default: gasoline_95
+          minLength: 1
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - fuel
+          - ev
+          type: string
+          x-spec-enum-id: 1ec508716c83efbd
+          minLength: 1
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        description: The origin of `order=distance`.
+      - in: query
+        name: lon
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: min_power_kw
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          default: 0
+      - in: query
+        name: north
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: order
+        schema:
+          enum:
+          - best
+          - distance
+          type: string
+          x-spec-enum-id: 75b1a5d401234054
+          default: best
+          minLength: 1
+        description: '`best` is the lowest price or the highest power first.'
+      - in: query
+        name: south
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: west
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      tags:
+      - stations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationArea'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /stations/{kind}/{external_id}:
+    get:
+      operationId: stations_retrieve
+      parameters:
+      - in: path
+        name: external_id
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: kind
+        schema:
+          type: string
+        required: true
+      tags:
+      - stations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationRecord'
+          description: ''
         default:
           description: Error
           content:
@@ -2835,6 +3071,28 @@ components:
       - supply_id
       - unpriced_offers
       - window
+    ConnectorGroup:
+      type: object
+      properties:
+        type:
+          enum:
+          - type_2
+          - ccs2
+          - chademo
+          - schuko
+          - other
+          type: string
+          x-spec-enum-id: 2a7c1c527b69445c
+        power_kw:
+          type: number
+          format: double
+          nullable: true
+        count:
+          type: integer
+      required:
+      - count
+      - power_kw
+      - type
     ConsumptionBucket:
       type: object
       properties:
@@ -3124,6 +3382,31 @@ components:
       - id
       - question
       - screen
+    FuelPrice:
+      type: object
+      properties:
+        fuel:
+          enum:
+          - gasoline_95
+          - gasoline_95_premium
+          - gasoline_98
+          - diesel
+          - diesel_premium
+          - renewable_diesel
+          - agricultural_diesel
+          - lpg
+          - cng
+          - lng
+          - hydrogen
+          - adblue
+          type: string
+          x-spec-enum-id: 9c498ab33a2331ec
+        price_eur:
+          type: number
+          format: double
+      required:
+      - fuel
+      - price_eur
     GasYear:
       type: object
       properties:
@@ -3656,6 +3939,21 @@ components:
       - special_price
       - surcharge_price
       - virtual_battery_percent
+    OpeningHours:
+      type: object
+      properties:
+        first_weekday:
+          type: integer
+        last_weekday:
+          type: integer
+        intervals:
+          type: array
+          items:
+            type: string
+      required:
+      - first_weekday
+      - intervals
+      - last_weekday
     PatchedAccountUpdateRequest:
       type: object
       properties:
@@ -4189,6 +4487,36 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    SavedPlaceEntry:
+      type: object
+      properties:
+        kind:
+          enum:
+          - fuel
+          - ev
+          type: string
+          x-spec-enum-id: 3ffec55c505175c2
+        external_id:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        station:
+          allOf:
+          - $ref: '#/components/schemas/StationRecord'
+          nullable: true
+      required:
+      - external_id
+      - kind
+      - lat
+      - lon
+      - name
+      - station
     Schedule:
       type: object
       properties:
@@ -4646,6 +4974,122 @@ components:
       - hour_count
       - rule
       - schedule
+    StationArea:
+      type: object
+      properties:
+        station_count:
+          type: integer
+        published_at:
+          type: string
+          format: date-time
+          nullable: true
+        cells:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationCell'
+        stations:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationRecord'
+      required:
+      - cells
+      - published_at
+      - station_count
+      - stations
+    StationCell:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        south:
+          type: number
+          format: double
+        west:
+          type: number
+          format: double
+        north:
+          type: number
+          format: double
+        east:
+          type: number
+          format: double
+        station_count:
+          type: integer
+        best_value:
+          type: number
+          format: double
+        external_id:
+          type: string
+      required:
+      - best_value
+      - east
+      - external_id
+      - lat
+      - lon
+      - north
+      - south
+      - station_count
+      - west
+    StationRecord:
+      type: object
+      properties:
+        kind:
+          enum:
+          - fuel
+          - ev
+          type: string
+          x-spec-enum-id: 3ffec55c505175c2
+        external_id:
+          type: string
+        name:
+          type: string
+        operator:
+          type: string
+        address:
+          type: string
+        postcode:
+          type: string
+        municipality:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        opening_hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHours'
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelPrice'
+        connectors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConnectorGroup'
+        published_at:
+          type: string
+          format: date-time
+      required:
+      - address
+      - connectors
+      - external_id
+      - kind
+      - lat
+      - lon
+      - municipality
+      - name
+      - opening_hours
+      - operator
+      - postcode
+      - prices
+      - published_at
     Supply:
       type: object
       properties:

@@ -27,6 +27,7 @@ def parse_fuel_row(values):
     [
         ("L-D: 24H", [(1, 7, ["00:00-24:00"])]),
         ("L-D: 06:00-00:00", [(1, 7, ["06:00-24:00"])]),
+        ("L\N{EN DASH}V:\N{NO-BREAK SPACE}24H", [(1, 5, ["00:00-24:00"])]),
         ("L: 24H", [(1, 1, ["00:00-24:00"])]),
         ("S: 08:00-14:00 y 16:00-20:00", [(6, 6, ["08:00-14:00", "16:00-20:00"])]),
         ("L-V: 06:00-22:00; D: 24H", [(1, 5, ["06:00-22:00"]), (7, 7, ["00:00-24:00"])]),
@@ -69,6 +70,10 @@ def test_upper_case_text_becomes_title_case(text, expected):
 )
 def test_a_trailing_article_moves_to_the_front(text, expected):
     assert clean_municipality(text) == expected
+
+
+def test_decomposed_accents_are_composed():
+    assert parse_fuel_row({"Rótulo": "LA PEN\N{COMBINING TILDE}A"}).name == "La Peña"
 
 
 @given(st.integers(100, 30_000))

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
-import { useLanguage } from "@/lib/i18n";
+import { useFormatter } from "@/lib/format";
 import type { StationKind } from "@/lib/stations/station";
 import { useNow } from "@/lib/use-now";
 
@@ -23,7 +23,7 @@ type DataTimeProps = {
 /** Shows when the data was published, and whether it is stale. */
 export function DataTime({ kind, publishedAt, fetchedAt }: DataTimeProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatter = useFormatter();
   const now = useNow();
   const isStale =
     now - fetchedAt > MAX_RESPONSE_AGE_MS ||
@@ -32,12 +32,7 @@ export function DataTime({ kind, publishedAt, fetchedAt }: DataTimeProps) {
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Text variant="caption">
         {t(`map.${kind}.publishedAt`, {
-          time: new Date(publishedAt).toLocaleString(language, {
-            day: "numeric",
-            month: "short",
-            hour: "2-digit",
-            minute: "2-digit",
-          }),
+          time: formatter.formatDateTime(publishedAt),
         })}
       </Text>
       {isStale && <Badge tone="warning" label={t("map.stale")} />}

@@ -45,16 +45,22 @@ function renderMapView() {
   return props;
 }
 
-async function findComponent(type) {
-  await waitFor(() => screen.UNSAFE_getByType(MapView));
-  return screen.UNSAFE_getByType(type);
+function findNativeMap() {
+  return waitFor(() => screen.UNSAFE_getByType("RNMapsMapView"));
+}
+
+/** The library mounts a map's children only once the native map is ready. */
+async function renderReadyMap() {
+  const props = renderMapView();
+  fireEvent(await findNativeMap(), "mapReady");
+  return props;
 }
 
 test("the extracted tiles replace the base map and are never fetched", async () => {
-  renderMapView();
+  await renderReadyMap();
 
-  expect((await findComponent(MapView)).props.mapType).toBe("none");
-  expect((await findComponent(UrlTile)).props).toMatchObject({
+  expect(screen.UNSAFE_getByType(MapView).props.mapType).toBe("none");
+  expect(screen.UNSAFE_getByType(UrlTile).props).toMatchObject({
     tileCachePath: "file:///tiles/light/",
     offlineMode: true,
     shouldReplaceMapContent: true,
@@ -64,24 +70,24 @@ test("the extracted tiles replace the base map and are never fetched", async () 
 });
 
 test("a marker shows its content at its position", async () => {
-  renderMapView();
+  await renderReadyMap();
 
-  const marker = await findComponent(Marker);
+  const marker = screen.UNSAFE_getByType(Marker);
 
   expect(marker.props.coordinate).toEqual({ latitude: 40.1, longitude: -4.1 });
   expect(within(marker).getByText("1,599")).toBeOnTheScreen();
 });
 
 test("pressing a marker calls its handler", async () => {
-  const { markers } = renderMapView();
+  const { markers } = await renderReadyMap();
 
-  fireEvent.press(await findComponent(Marker));
+  fireEvent.press(screen.UNSAFE_getByType(Marker));
 
   expect(markers[0].onPress).toHaveBeenCalledTimes(1);
 });
 
 test("the end of a movement reports the visible bounds", async () => {
-  const { onBoundsChange } = renderMapView();
+  const { onBoundsChange } = await renderReadyMap();
   const region = {
     latitude: 40,
     longitude: -4,
@@ -89,7 +95,7 @@ test("the end of a movement reports the visible bounds", async () => {
     longitudeDelta: 2,
   };
 
-  fireEvent(await findComponent(MapView), "regionChangeComplete", region);
+  fireEvent(screen.UNSAFE_getByType(MapView), "regionChangeComplete", region);
 
   expect(onBoundsChange).toHaveBeenCalledWith({
     south: 39.5,
@@ -104,7 +110,7 @@ test("a camera set before the native map is ready is applied once it is", async 
     .spyOn(MapView.prototype, "animateToRegion")
     .mockImplementation();
   const props = renderMapView();
-  const map = await findComponent(MapView);
+  const map = await findNativeMap();
   screen.rerender(
     <DeviceMapView
       {...props}
@@ -133,8 +139,9 @@ test("a failed extraction can be retried", async () => {
   await userEvent.press(
     await screen.findByRole("button", { name: "Reintentar" }),
   );
+  fireEvent(await findNativeMap(), "mapReady");
 
-  expect((await findComponent(UrlTile)).props.tileCachePath).toBe(
+  expect(screen.UNSAFE_getByType(UrlTile).props.tileCachePath).toBe(
     "file:///tiles/light/",
   );
 });

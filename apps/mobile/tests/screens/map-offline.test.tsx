@@ -12,7 +12,11 @@ import { buildArea, buildFuelStation } from "@/tests/support/station-factories";
 const respondUnavailable = () =>
   createErrorResponse(503, "service_unavailable");
 
-afterEach(() => jest.spyOn(Date, "now").mockRestore());
+/** The clock is never restored, because the persister's throttle needs it to be monotonic. */
+function advanceClock(minutes) {
+  const now = Date.now() + minutes * 60_000;
+  jest.spyOn(Date, "now").mockReturnValue(now);
+}
 
 test.each([
   [14, 0],
@@ -22,10 +26,7 @@ test.each([
   async (minutes, expectedCount) => {
     await renderMap();
     await unmountOncePersisted("Petrofaro");
-    const getRealNow = Date.now;
-    jest
-      .spyOn(Date, "now")
-      .mockImplementation(() => getRealNow() + minutes * 60_000);
+    advanceClock(minutes);
 
     await renderMap({ routes: { "GET /stations": respondUnavailable } });
 

@@ -1,11 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Pressable, View } from "react-native";
 
 import { QUERY_CACHE_KEY } from "@/lib/query-cache";
 
-import { pressControl, renderApp } from "./render-app";
+import { renderApp } from "./render-app";
 import { buildArea, buildCharger, buildFuelStation } from "./station-factories";
+
+// The tab navigator sets state on a timer after a tab changes.
+const TAB_TRANSITION_MS = 60;
 
 /** Renders the markers as buttons, and exposes the other props to `getMap`. */
 function StubMapView({ markers, ...props }) {
@@ -49,7 +52,10 @@ export async function renderMap({
       ...routes,
     },
   });
-  await pressControl("Mapa", "tab");
+  fireEvent.press(await screen.findByRole("tab", { name: "Mapa" }));
+  await act(
+    () => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)),
+  );
   await screen.findByTestId("map");
   return result;
 }

@@ -5,6 +5,7 @@ from collections import defaultdict
 from itertools import groupby
 
 from tarifaro.core.cells import normalize_header
+from tarifaro.stations.parsing.values import clean_text
 from tarifaro.stations.records import OpeningHours
 
 WEEKDAY_INITIALS = "LMXJVSD"
@@ -19,7 +20,7 @@ CHARGER_RULE = re.compile(rf"(\w{{5,9}})\(({INTERVAL})\)")
 def parse_fuel_hours(text: str) -> list[OpeningHours]:
     """Parse text such as `L-V: 07:00-14:00 y 16:00-20:00; S: 24H`."""
     intervals_by_day: dict[int, list[str]] = defaultdict(list)
-    for rule in text.replace(" ", "").replace("24H", ALL_DAY).split(";"):
+    for rule in clean_text(text).replace(" ", "").replace("24H", ALL_DAY).split(";"):
         if not (match := FUEL_RULE.fullmatch(rule)):
             return []
         first_index = WEEKDAY_INITIALS.index(match[1])
@@ -32,7 +33,7 @@ def parse_fuel_hours(text: str) -> list[OpeningHours]:
 def parse_charger_hours(text: str) -> list[OpeningHours]:
     """Parse text such as `Martes (08:30 - 17:30) Lunes (00:00 - 23:59)`."""
     intervals_by_day = defaultdict(list)
-    for name, interval in CHARGER_RULE.findall(text.replace(" ", "")):
+    for name, interval in CHARGER_RULE.findall(clean_text(text).replace(" ", "")):
         # Operators give EMPTY_INTERVAL for the days that a site is closed.
         if normalize_header(name) in WEEKDAY_NAMES and interval != EMPTY_INTERVAL:
             intervals_by_day[WEEKDAY_NAMES.index(normalize_header(name))].append(interval)

@@ -2,6 +2,7 @@
 
 import math
 import re
+import unicodedata
 
 from tarifaro.core.cells import normalize_decimal
 
@@ -14,7 +15,8 @@ TRAILING_ARTICLE = re.compile(
 
 
 def clean_text(text: str) -> str:
-    return " ".join(text.replace("\0", "").split()).strip(" ,-")
+    normalized = unicodedata.normalize("NFC", text).replace("\0", "").replace("\N{EN DASH}", "-")
+    return " ".join(normalized.split()).strip(" ,-")
 
 
 def parse_number(text: str) -> float:

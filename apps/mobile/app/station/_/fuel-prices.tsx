@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { DetailRow } from "@/components/bills/detail-row";
 import { Card } from "@/components/ui/card";
 import { MainFigure } from "@/components/ui/main-figure";
 import { Notice } from "@/components/ui/notice";
@@ -11,8 +12,6 @@ import {
   getMainPrice,
   type Station,
 } from "@/lib/stations/station";
-
-import { ValueRow } from "./value-row";
 
 type FuelPricesProps = { station: Station; fuel: FuelType };
 
@@ -35,7 +34,7 @@ export function FuelPrices({ station, fuel }: FuelPricesProps) {
         description={t("map.station.taxIncluded")}
       >
         {station.prices.map(price => (
-          <ValueRow
+          <DetailRow
             key={price.fuel}
             label={t(`map.fuels.${price.fuel}`)}
             value={

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { DetailRow } from "@/components/bills/detail-row";
 import { Section } from "@/components/ui/section";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-
-import { ValueRow } from "./value-row";
 
 const ALL_DAY = "00:00-24:00";
 
@@ -40,7 +39,7 @@ export function HoursSection({ openingHours }: HoursSectionProps) {
       }
     >
       {openingHours.map(hours => (
-        <ValueRow
+        <DetailRow
           key={hours.first_weekday}
           label={formatDays(hours)}
           value={hours.intervals.map(formatInterval).join("\n")}
