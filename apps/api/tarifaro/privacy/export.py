@@ -4,12 +4,14 @@ import csv
 import io
 import logging
 import shutil
+from datetime import datetime
 from typing import IO
-from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 import orjson
 from django.core.files.storage import default_storage
 from django.db.models import Field, QuerySet
+from django.utils import timezone
 from rest_framework.utils.encoders import JSONEncoder
 
 from tarifaro.accounts.models import User
@@ -26,8 +28,21 @@ CONSUMPTION_COLUMNS = [
 ]
 
 
-def write_export(user: User, output: IO[bytes]) -> None:
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+class DatedArchive(ZipFile):
+    """ZipFile.open would date each entry 1980."""
+
+    def __init__(self, output: IO[bytes], now: datetime) -> None:
+        super().__init__(output, "w")
+        self.date_time = timezone.localtime(now).timetuple()[:6]
+
+    def open_entry(self, name: str, compress_type: int = ZIP_DEFLATED) -> IO[bytes]:
+        info = ZipInfo(name, self.date_time)
+        info.compress_type = compress_type
+        return self.open(info, "w")
+
+
+def write_export(user: User, output: IO[bytes], now: datetime) -> None:
+    with DatedArchive(output, now) as archive:
         for rows in list_user_rows(user):
             if rows.model is not ConsumptionHour and rows.exists():
                 write_json(archive, rows)
@@ -37,12 +52,12 @@ def write_export(user: User, output: IO[bytes]) -> None:
             write_stored_file(archive, file_name)
 
 
-def write_json(archive: ZipFile, rows: QuerySet) -> None:
+def write_json(archive: DatedArchive, rows: QuerySet) -> None:
     """Write an array one row at a time: an inverter stores 100,000 readings a year."""
     options = rows.model._meta
     field_names = [field.attname for field in options.concrete_fields if not is_secret(field)]
     encode_default = JSONEncoder().default
-    with archive.open(f"data/{options.label_lower}.json", "w") as entry:
+    with archive.open_entry(f"data/{options.label_lower}.json") as entry:
         entry.write(b"[")
         for index, row in enumerate(rows.values(*field_names).iterator()):
             entry.write((b",\n" if index else b"\n") + orjson.dumps(row, default=encode_default))
@@ -53,7 +68,7 @@ def is_secret(field: Field) -> bool:
     return isinstance(field, EncryptedTextField) or field.name.endswith(SECRET_NAME_SUFFIXES)
 
 
-def write_consumption_csv(archive: ZipFile, supply: Supply) -> None:
+def write_consumption_csv(archive: DatedArchive, supply: Supply) -> None:
     hours = supply.hours.order_by("hour_start", "source").values(*CONSUMPTION_COLUMNS)
     if not hours:
         return
@@ -63,15 +78,16 @@ def write_consumption_csv(archive: ZipFile, supply: Supply) -> None:
     writer.writeheader()
     for hour in hours:
         writer.writerow(hour | {"hour_start": hour["hour_start"].astimezone(time_zone).isoformat()})
-    archive.writestr(f"consumption/{supply.cups}.csv", text.getvalue())
+    with archive.open_entry(f"consumption/{supply.cups}.csv") as entry:
+        entry.write(text.getvalue().encode())
 
 
-def write_stored_file(archive: ZipFile, file_name: str) -> None:
+def write_stored_file(archive: DatedArchive, file_name: str) -> None:
     try:
-        # A ZipInfo defaults to no compression, which PDFs and photos already have.
+        # PDFs and photos are already compressed.
         with (
             default_storage.open(file_name) as source,
-            archive.open(ZipInfo(f"files/{file_name}"), "w") as entry,
+            archive.open_entry(f"files/{file_name}", ZIP_STORED) as entry,
         ):
             shutil.copyfileobj(source, entry)
     except FileNotFoundError:

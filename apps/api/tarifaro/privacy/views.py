@@ -28,7 +28,7 @@ class ExportView(APIView):
         """Export all of the user's data as JSON, consumption CSV and files."""
         with ExitStack() as cleanup:
             archive = cleanup.enter_context(tempfile.TemporaryFile())
-            write_export(get_user(request), archive)
+            write_export(get_user(request), archive, timezone.now())
             cleanup.pop_all()
         headers = {
             "Content-Disposition": 'attachment; filename="tarifaro.zip"',

@@ -11,6 +11,8 @@ export function DeleteAccountButton() {
   const { api, session } = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAccount = api.useMutation("post", "/account/deletion", {
+    // The cache is about to be cleared, so a refetch would only get a 401.
+    meta: { isReadOnly: true },
     onSuccess: async () => {
       await session.clearTokens();
       showToast(t("privacy.deletion.done"));

@@ -11,6 +11,8 @@ export function SignOutButton() {
   const [isConfirming, setIsConfirming] = useState(false);
   // The phone is cleared even if the server is unreachable.
   const signOut = useApi().useMutation("post", "/auth/sign-out", {
+    // The cache is about to be cleared, so a refetch would only get a 401.
+    meta: { isReadOnly: true },
     onSettled: () => session.clearTokens(),
   });
 
