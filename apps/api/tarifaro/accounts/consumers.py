@@ -27,6 +27,9 @@ logger = logging.getLogger(__name__)
 
 HEARTBEAT_INTERVAL_SECONDS = 30
 
+# Has a `type`, and may hold dataclasses.
+Message = dict[str, Any]
+
 
 class CloseCode(IntEnum):
     TRY_AGAIN_LATER = 1013
@@ -34,15 +37,21 @@ class CloseCode(IntEnum):
     NOT_FOUND = 4404
 
 
-def publish_message(group_name: str, message: dict[str, Any]) -> None:
-    """Send `message`, which has a `type` and may hold dataclasses, to the group's sockets.
+def publish_message(group_name: str, message: Message) -> None:
+    publish_messages([(group_name, message)])
+
+
+@async_to_sync
+async def publish_messages(messages: list[tuple[str, Message]]) -> None:
+    """Send each message to the sockets of its group, over one Redis connection.
 
     A Redis failure is logged, not raised: it also closes the sockets, and a client refetches
     when it reconnects.
     """
-    event = {"type": "forward.message", "text": OrjsonRenderer().render(message).decode()}
     try:
-        async_to_sync(get_channel_layer().group_send)(group_name, event)
+        for group_name, message in messages:
+            event = {"type": "forward.message", "text": OrjsonRenderer().render(message).decode()}
+            await get_channel_layer().group_send(group_name, event)
     except RedisError as error:
         logger.error("Publishing to group %s failed: %r", group_name, error)
 

@@ -1,6 +1,8 @@
 from uuid import UUID
 
-from tarifaro.accounts.consumers import AuthenticatedConsumer, publish_message
+from django.db.models import prefetch_related_objects
+
+from tarifaro.accounts.consumers import AuthenticatedConsumer, publish_messages
 from tarifaro.alerts.models import Alert
 from tarifaro.alerts.serializers import AlertSerializer
 
@@ -10,9 +12,15 @@ class AlertConsumer(AuthenticatedConsumer):
         return build_group_name(self.user.id)
 
 
-def publish_alert(alert: Alert) -> None:
-    message = {"type": "alert", "alert": AlertSerializer(alert).data}
-    publish_message(build_group_name(alert.supply.user_id), message)
+def publish_alerts(alerts: list[Alert]) -> None:
+    prefetch_related_objects(alerts, "tariff__supplier")
+    items = AlertSerializer(alerts, many=True).data
+    publish_messages(
+        [
+            (build_group_name(alert.supply.user_id), {"type": "alert", "alert": item})
+            for alert, item in zip(alerts, items, strict=True)
+        ]
+    )
 
 
 def build_group_name(user_id: UUID) -> str:

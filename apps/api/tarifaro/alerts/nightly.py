@@ -10,8 +10,9 @@ from django.db import OperationalError, transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from tarifaro.alerts.models import SupplyCheck
-from tarifaro.alerts.services import send_alert_if_due
+from tarifaro.alerts.consumers import publish_alerts
+from tarifaro.alerts.models import Alert, SupplyCheck
+from tarifaro.alerts.services import create_alert_if_due
 from tarifaro.comparisons.services import run_comparison
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
@@ -27,15 +28,19 @@ def get_last_scheduled_start(now: datetime) -> datetime:
     return start if start <= now else start - timedelta(days=1)
 
 
-def list_pending_supplies(run_start: datetime) -> QuerySet[Supply]:
-    """Return the supplies that existed at `run_start` and have not been checked since."""
-    return Supply.objects.filter(
-        created_at__lte=run_start, user__deletion_requested_at=None
-    ).exclude(last_check__checked_at__gte=run_start)
+def list_watched_supplies() -> QuerySet[Supply]:
+    return Supply.objects.filter(user__deletion_requested_at=None)
 
 
 def iterate_pending_batches(run_start: datetime) -> Iterator[list[UUID]]:
-    supply_ids = list_pending_supplies(run_start).order_by("id").values_list("id", flat=True)
+    """Yield the supplies that existed at `run_start` and have not been checked since."""
+    supply_ids = (
+        list_watched_supplies()
+        .filter(created_at__lte=run_start)
+        .exclude(last_check__checked_at__gte=run_start)
+        .order_by("id")
+        .values_list("id", flat=True)
+    )
     batch = list(supply_ids[:BATCH_SIZE])
     while batch:
         yield batch
@@ -44,22 +49,26 @@ def iterate_pending_batches(run_start: datetime) -> Iterator[list[UUID]]:
 
 def check_supplies(supply_ids: list[UUID], run_start: datetime, now: datetime) -> None:
     prices = PriceSnapshot(now)
+    alerts = []
     for supply_id in supply_ids:
         try:
-            check_supply(supply_id, run_start, prices)
+            if alert := check_supply(supply_id, run_start, prices):
+                alerts.append(alert)
         except OperationalError:
             # Each remaining supply would wait for the same connection timeout.
             raise
         except Exception:
             logger.exception("The nightly comparison of supply %s failed.", supply_id)
+    publish_alerts(alerts)
 
 
 @transaction.atomic
-def check_supply(supply_id: UUID, run_start: datetime, prices: PriceSnapshot) -> None:
+def check_supply(supply_id: UUID, run_start: datetime, prices: PriceSnapshot) -> Alert | None:
     # The row lock serializes workers. Only a later query sees what the previous holder wrote.
-    locked_supplies = Supply.objects.select_for_update(of=["self"], no_key=True)
-    supply = locked_supplies.select_related("user").filter(id=supply_id).first()
-    if supply is None or not list_pending_supplies(run_start).contains(supply):
-        return
-    send_alert_if_due(supply, run_comparison(supply, prices))
+    supplies = list_watched_supplies().select_for_update(of=["self"], no_key=True)
+    supply = supplies.select_related("user").filter(id=supply_id).first()
+    checks = SupplyCheck.objects.filter(supply_id=supply_id, checked_at__gte=run_start)
+    if supply is None or checks.exists():
+        return None
     SupplyCheck(supply=supply, checked_at=prices.now).save()
+    return create_alert_if_due(supply, run_comparison(supply, prices))

@@ -1,10 +1,6 @@
 from datetime import datetime, timedelta
-from functools import partial
-
-from django.db import transaction
 
 from tarifaro.accounts.models import User
-from tarifaro.alerts.consumers import publish_alert
 from tarifaro.alerts.models import Alert
 from tarifaro.comparisons.results import ComparisonResult, RankedOffer
 from tarifaro.supplies.models import Supply
@@ -13,23 +9,22 @@ MIN_ALERT_INTERVAL = timedelta(days=7)
 ALERT_RETENTION = timedelta(days=90)
 
 
-def send_alert_if_due(supply: Supply, result: ComparisonResult) -> None:
+def create_alert_if_due(supply: Supply, result: ComparisonResult) -> Alert | None:
     """Alert on the cheapest offer that reaches the threshold. The caller locks `supply`."""
     threshold_eur = supply.user.alert_threshold_eur
     offer = next((offer for offer in result.results if saves_at_least(offer, threshold_eur)), None)
     recent_alerts = supply.alerts.filter(sent_at__gt=result.run_at - MIN_ALERT_INTERVAL)
     if offer is None or recent_alerts.exists():
-        return
+        return None
     assert offer.saving_eur is not None
     assert result.current_annual_eur is not None
-    alert = Alert.objects.create(
+    return Alert.objects.create(
         supply=supply,
         tariff_id=offer.tariff_id,
         saving_eur=offer.saving_eur,
         current_annual_eur=result.current_annual_eur,
         sent_at=result.run_at,
     )
-    transaction.on_commit(partial(publish_alert, alert))
 
 
 def saves_at_least(offer: RankedOffer, threshold_eur: int) -> bool:

@@ -10,6 +10,7 @@ from tarifaro.accounts.models import EmailCode, User
 from tarifaro.accounts.sessions import create_session
 from tarifaro.meters.models import MeterLink
 from tarifaro.privacy.tasks import delete_closed_accounts
+from tarifaro.solar.models import SolarLink
 from tests.factories import NOW, create_client
 from tests.privacy.user_rows import create_user_rows
 from tests.sign_in import create_session_client, sign_in_with_email
@@ -51,7 +52,7 @@ def test_sign_in_that_overlaps_the_deletion_gets_no_access(client, user):
     assert create_client(user).get("/account").status_code == 401
 
 
-@pytest.mark.parametrize("link_model", [MeterLink])
+@pytest.mark.parametrize("link_model", [MeterLink, SolarLink])
 def test_link_is_revoked_at_once(client, link_model):
     client.post("/account/deletion")
 

@@ -12,6 +12,7 @@ from tarifaro.alerts.models import SupplyCheck
 from tarifaro.bills.models import Bill, BillDraft
 from tarifaro.comparisons.models import Comparison
 from tarifaro.meters.models import MaximumDemand, MeterLink, MeterMonth
+from tarifaro.solar.models import SolarDesign, SolarLink, SolarReading
 from tarifaro.support.models import SupportTicket
 from tarifaro.tariffs.models import Tariff
 from tests.academy.factories import LessonFactory
@@ -56,6 +57,7 @@ def create_user_rows():
     supply = SupplyFactory(user=user, current_tariff=tariff)
     create_supply_rows(supply)
     create_meter_rows(supply)
+    create_solar_rows(supply)
     return user
 
 
@@ -99,6 +101,16 @@ def create_meter_rows(supply):
     link = MeterLink.objects.create(supply=supply, holder_nif=SECRET, requested_at=NOW)
     MeterMonth.objects.create(link=link, month=date(2026, 12, 1), attempted_at=NOW)
     MaximumDemand.objects.create(supply=supply, month=date(2026, 12, 1))
+
+
+def create_solar_rows(supply):
+    link = SolarLink.objects.create(
+        supply=supply, maker="huawei", credentials=SECRET, client_state=SECRET, polled_at=NOW
+    )
+    SolarReading.objects.create(link=link, ts=NOW, pv_w=900)
+    SolarDesign.objects.create(
+        supply=supply, kwp=3, tilt=30, azimuth=180, battery_kwh=0, results={}, calculated_at=NOW
+    )
 
 
 def build_file(user):
