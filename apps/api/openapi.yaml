@@ -3157,6 +3157,8 @@ components:
           $ref: '#/components/schemas/ConsumptionTotal'
         gap_hour_count:
           type: integer
+        inverter_hour_count:
+          type: integer
         cost_eur:
           type: number
           format: double
@@ -3190,6 +3192,7 @@ components:
       - first_reading_date
       - gap_hour_count
       - has_monthly_buckets
+      - inverter_hour_count
       - last_reading_date
       - missing_data
       - page

@@ -23,6 +23,7 @@ class HourGrid:
     export_kwh: FloatArray
     # By the distributor, or from a bill.
     is_estimated: BoolArray
+    is_from_inverter: BoolArray
 
     @property
     def is_measured(self) -> BoolArray:
@@ -42,5 +43,7 @@ def load_hour_grid(supply: Supply, days: DateRange, sources: Sequence[Source]) -
     ).values_list("hour_start", flat=True)
     is_estimated = np.isin(hour_starts, [int(instant.timestamp()) for instant in estimated_starts])
     is_estimated[indexes] |= series.sources == Source.BILL.value
+    is_from_inverter = np.zeros_like(is_estimated)
+    is_from_inverter[indexes] = series.sources == Source.INVERTER.value
     calendar = classify_hours(hour_starts, supply.zone)
-    return HourGrid(hour_starts, calendar, import_kwh, export_kwh, is_estimated)
+    return HourGrid(hour_starts, calendar, import_kwh, export_kwh, is_estimated, is_from_inverter)

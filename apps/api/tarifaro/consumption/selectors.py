@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 import numpy as np
+from django.db.models import Max, Min
 from numpy.typing import NDArray
 
 from tarifaro.consumption.models import Source
@@ -29,12 +30,9 @@ def get_newest_hour_start(supply: Supply, sources: Sequence[Source]) -> datetime
 
 def get_reading_days(supply: Supply, sources: Sequence[Source]) -> DateRange | None:
     """Return the days from the oldest reading through the newest, or None without readings."""
-    hour_starts = supply.hours.filter(source__in=sources).values_list("hour_start", flat=True)
-    oldest, newest = (
-        hour_starts.order_by("hour_start").first(),
-        get_newest_hour_start(supply, sources),
-    )
-    if oldest is None or newest is None:
+    rows = supply.hours.filter(source__in=sources)
+    oldest, newest = rows.aggregate(Min("hour_start"), Max("hour_start")).values()
+    if oldest is None:
         return None
     time_zone = supply.zone.time_zone
     return DateRange(oldest.astimezone(time_zone).date(), newest.astimezone(time_zone).date() + DAY)

@@ -134,6 +134,34 @@ def test_month_before_the_comparison_window_has_its_own_cost(supply, get_report)
     assert get_report(date="2025-08-01")["cost_eur"] == 118.37
 
 
+def test_inverter_hours_are_charted_until_the_meter_has_them(supply, get_report):
+    create_hours(supply, 2, import_kwh=1, source=Source.INVERTER)
+    create_hours(supply, 1, end=date(2026, 12, 31))
+
+    report = get_report()
+
+    assert [bucket["total"]["import_kwh"] for bucket in report["buckets"][-2:]] == [12, 24]
+    assert report["inverter_hour_count"] == 24
+
+
+@pytest.mark.parametrize("view", ["month", "year"])
+def test_inverter_hours_leave_the_cost_unchanged(supply, get_report, view):
+    create_hours(supply, 380, end=date(2026, 12, 30))
+    cost_eur = get_report(view=view)["cost_eur"]
+
+    create_hours(supply, 2, import_kwh=1, source=Source.INVERTER)
+
+    assert get_report(view=view)["cost_eur"] == cost_eur > 0
+
+
+def test_day_lists_inverter_hours(client, supply):
+    create_hours(supply, 1, source=Source.INVERTER)
+
+    day = client.get("/consumption/hours", {"supply_id": supply.id, "date": "2026-12-31"}).json()
+
+    assert day["total"]["import_kwh"] == 12
+
+
 def test_billing_period_has_its_billed_days_and_total(supply, get_report):
     create_hours(supply, day_count=60)
     create_bill(supply, "2026-11-14", "2026-12-14")

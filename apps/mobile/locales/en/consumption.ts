@@ -42,6 +42,10 @@ export const consumption = {
     missing_other: "{{hours}} hours are missing and are not counted.",
     estimated_one: "{{hours}} hour is an estimate, not a meter reading.",
     estimated_other: "{{hours}} hours are estimates, not meter readings.",
+    inverter_one:
+      "{{hours}} hour comes from your inverter, whose readings we do not use for the cost.",
+    inverter_other:
+      "{{hours}} hours come from your inverter, whose readings we do not use for the cost.",
     differsFromBill: "The hours of this period add up to {{energy}}.",
   },
   unknownCost: "We need one more thing to show euros",

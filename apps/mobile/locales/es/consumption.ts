@@ -44,6 +44,10 @@ export const consumption = {
       "{{hours}} hora es una estimación, no una lectura del contador.",
     estimated_other:
       "{{hours}} horas son estimaciones, no lecturas del contador.",
+    inverter_one:
+      "{{hours}} hora viene de tu inversor, cuyas lecturas no usamos para el coste.",
+    inverter_other:
+      "{{hours}} horas vienen de tu inversor, cuyas lecturas no usamos para el coste.",
     differsFromBill: "Las horas de este periodo suman {{energy}}.",
   },
   unknownCost: "Nos falta un dato para calcular los euros",

@@ -46,6 +46,7 @@ function openReport(overrides = {}) {
     last_reading_date: "2026-12-31",
     total: TOTAL,
     gap_hour_count: 0,
+    inverter_hour_count: 0,
     cost_eur: 78.4,
     missing_data: null,
     billed_kwh: null,

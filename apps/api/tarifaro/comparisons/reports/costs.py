@@ -34,7 +34,7 @@ def price_grid(
     supply: Supply, grid: HourGrid, year: HourlySeries | None, prices: PriceSnapshot
 ) -> RangeCost:
     """Bill all of `year`, since a virtual battery carries credit, and add the months of `grid`."""
-    reading_starts = grid.hour_starts[~np.isnan(grid.import_kwh)]
+    reading_starts = grid.hour_starts[~np.isnan(grid.import_kwh) & ~grid.is_from_inverter]
     if year is None or len(reading_starts) == 0:
         return RangeCost()
     # The window of a solar home leaves out the hours estimated from a bill.

@@ -13,11 +13,14 @@ from tarifaro.comparisons.reports.costs import RangeCost, load_enclosing_year, p
 from tarifaro.consumption import aggregates
 from tarifaro.consumption.aggregates import ConsumptionBucket, ConsumptionTotal, HourConsumption
 from tarifaro.consumption.grid import HourGrid, load_hour_grid
+from tarifaro.consumption.models import Source
 from tarifaro.consumption.ranges import DAY, ChartPage, DateRange, get_month_page, get_year_page
 from tarifaro.consumption.selectors import get_reading_days
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
 
+# In order of precedence. An inverter's hour shows until the meter's arrives, but is never priced.
+CHART_SOURCES = (Source.METER, Source.INVERTER, Source.BILL)
 # A longer page is grouped by month.
 MAX_DAILY_PAGE_LENGTH = 70 * DAY
 
@@ -38,6 +41,7 @@ class ConsumptionReport:
     total: ConsumptionTotal
     # The missing hours between the first reading and the last.
     gap_hour_count: int
+    inverter_hour_count: int
     cost_eur: float | None
     missing_data: MissingData | None
     billed_kwh: float | None
@@ -64,12 +68,14 @@ def get_consumption(
     """Report the page of `view` that is nearest to `day`, or the default page."""
     if view == ReportView.BILL:
         return ConsumptionResult(build_bill_report(supply, day or date.max))
-    available = get_reading_days(supply, COMPARISON_SOURCES)
+    available = get_reading_days(supply, CHART_SOURCES)
     if available is None:
         return ConsumptionResult(None)
-    page = (get_year_page if view == ReportView.YEAR else get_month_page)(available, day)
-    grid = load_hour_grid(supply, page.days, COMPARISON_SOURCES)
-    year = load_enclosing_year(supply, page.days, available.end)
+    priced_days = get_reading_days(supply, COMPARISON_SOURCES) or available
+    is_year = view == ReportView.YEAR
+    page = get_year_page(priced_days, day) if is_year else get_month_page(available, day)
+    grid = load_hour_grid(supply, page.days, CHART_SOURCES)
+    year = load_enclosing_year(supply, page.days, priced_days.end)
     return ConsumptionResult(build_report(page, grid, price_grid(supply, grid, year, prices)))
 
 
@@ -88,7 +94,7 @@ def build_bill_report(supply: Supply, day: date) -> ConsumptionReport | None:
         previous_date=bills[index - 1].period_end if index > 0 else None,
         next_date=bills[index + 1].period_end if index + 1 < len(bills) else None,
     )
-    grid = load_hour_grid(supply, page.days, COMPARISON_SOURCES)
+    grid = load_hour_grid(supply, page.days, CHART_SOURCES)
     return build_report(page, grid, RangeCost(float(bill.total_eur)), float(bill.energy_kwh))
 
 
@@ -103,6 +109,7 @@ def build_report(
         last_reading_date=reading_dates[-1].item() if len(reading_dates) else None,
         total=aggregates.sum_hours(grid),
         gap_hour_count=count_gap_hours(grid),
+        inverter_hour_count=int(grid.is_from_inverter.sum()),
         cost_eur=cost.amount_eur,
         missing_data=cost.missing_data,
         billed_kwh=billed_kwh,
@@ -116,6 +123,6 @@ def count_gap_hours(grid: HourGrid) -> int:
 
 
 def get_consumption_day(supply: Supply, day: date) -> ConsumptionDay:
-    grid = load_hour_grid(supply, DateRange(day, day + DAY), COMPARISON_SOURCES)
+    grid = load_hour_grid(supply, DateRange(day, day + DAY), CHART_SOURCES)
     hours = aggregates.list_hours(grid, supply.zone.time_zone)
     return ConsumptionDay(aggregates.sum_hours(grid), hours)

@@ -40,6 +40,8 @@ export function ReportNotices({ report }: ReportNoticesProps) {
         "consumption.notices.estimated",
         countHours(total.estimated_hour_count),
       ),
+    report.inverter_hour_count > 0 &&
+      t("consumption.notices.inverter", countHours(report.inverter_hour_count)),
     Math.abs(billedKwh - total.import_kwh) > BILL_TOLERANCE_KWH &&
       t("consumption.notices.differsFromBill", {
         energy: formatter.formatQuantity(total.import_kwh, "kWh"),
