@@ -59,6 +59,11 @@ function TiledMap({
     );
   }, [isReady, camera, width, height]);
 
+  function reportRegion(region: Region): void {
+    // A region without width, or one across the antimeridian, has no zoom level.
+    if (region.longitudeDelta > 0) onBoundsChange(convertToBounds(region));
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -75,7 +80,7 @@ function TiledMap({
       showsMyLocationButton={false}
       showsUserLocation={userPosition !== null}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={region => onBoundsChange(convertToBounds(region))}
+      onRegionChangeComplete={reportRegion}
     >
       <UrlTile
         // Android misreads a tileCachePath that changes after mounting.

@@ -25,7 +25,7 @@ export const map = {
     marker_one: "Cargador de {{value}}",
     marker_other: "{{count}} cargadores de hasta {{value}}",
     bestOrder: "Potencia",
-    publishedAt: "Cargadores: datos del {{time}}",
+    publishedAt: "Cargadores a {{time}}",
     empty: "No hay cargadores así en esta zona",
     missing:
       "Este cargador ya no está en el registro oficial. Puede que lo hayan retirado.",

@@ -105,6 +105,23 @@ test("the end of a movement reports the visible bounds", async () => {
   });
 });
 
+test.each([0, -340])(
+  "a region %i degrees wide is not reported",
+  async longitudeDelta => {
+    const { onBoundsChange } = await renderReadyMap();
+    const region = {
+      latitude: 40,
+      longitude: 180,
+      latitudeDelta: 1,
+      longitudeDelta,
+    };
+
+    fireEvent(screen.UNSAFE_getByType(MapView), "regionChangeComplete", region);
+
+    expect(onBoundsChange).not.toHaveBeenCalled();
+  },
+);
+
 test("a camera set before the native map is ready is applied once it is", async () => {
   const animateToRegion = jest
     .spyOn(MapView.prototype, "animateToRegion")
