@@ -7,8 +7,8 @@ import { type APIRequestContext, expect, test } from "@playwright/test";
 import { pressButton, signIn } from "./actions";
 import { API_URL, SERVER_ENV } from "./environment";
 
-const CHEAPER_OFFER_CSV = `supplier,name,kind,type,energy_price_p1,fixed_monthly_eur,gas_toll_band,valid_from,checked_on,url
-Ejemplo Energía,Gas Recién Llegado,gas,fixed,0.02,2,rl1,2026-12-01,2026-12-01,https://example.com/
+const CHEAPER_OFFER_CSV = `supplier,name,kind,type,energy_price_p1,energy_price_p2,energy_price_p3,fixed_monthly_eur,gas_toll_band,valid_from,checked_on,url
+Ejemplo Energía,Gas Recién Llegado,gas,fixed,0.02,0.02,0.02,2,rl1,2026-12-01,2026-12-01,https://example.com/
 `;
 
 function runServerModule(...args: string[]) {

@@ -13,6 +13,7 @@ from tarifaro.bills.models import Bill, BillDraft
 from tarifaro.comparisons.models import Comparison
 from tarifaro.meters.models import MaximumDemand, MeterLink, MeterMonth
 from tarifaro.solar.models import SolarDesign, SolarLink, SolarReading
+from tarifaro.stations.models import SavedPlace
 from tarifaro.support.models import SupportTicket
 from tarifaro.tariffs.models import Tariff
 from tests.academy.factories import LessonFactory
@@ -30,6 +31,8 @@ SHARED_MODELS = {
     "auth.Permission",
     "contenttypes.ContentType",
     "meters.DatadisLogin",
+    "stations.Station",
+    "stations.StationProduct",
     "supplies.Postcode",
     "support.FaqEntry",
     "tariffs.MarketPrice",
@@ -70,6 +73,7 @@ def create_account_rows(user):
     SignInChallenge.objects.create(user=user, token_hash=f"{SECRET} {user.id}", expires_at=NOW)
     LogEntry.objects.create(user=user, action_flag=ADDITION)
     BillDraft.objects.create(user=user, file=build_file(user))
+    SavedPlace.objects.create(user=user, kind="ev", external_id="1", name="Hotel", lat=40, lon=-3)
     SupportTicket.objects.create(user=user, subject="Asunto", body="Mensaje", created_at=NOW)
 
 

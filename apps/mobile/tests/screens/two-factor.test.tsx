@@ -40,11 +40,11 @@ test("the key is copied without spaces", async () => {
 });
 
 test("returning from the authenticator app keeps the key", async () => {
-  const fiveMinutesAgo = Date.now() - 300_000;
-  const clock = jest.spyOn(Date, "now").mockReturnValue(fiveMinutesAgo);
   const api = await pressSwitch({});
   await screen.findByText("ABCD EFGH");
-  clock.mockRestore();
+  // Never restored: the cache persister would wait for the clock to catch up.
+  const getRealTime = Date.now;
+  jest.spyOn(Date, "now").mockImplementation(() => getRealTime() + 300_000);
 
   await act(async () => {
     focusManager.setFocused(false);
