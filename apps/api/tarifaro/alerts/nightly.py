@@ -12,7 +12,7 @@ from django.utils import timezone
 
 from tarifaro.alerts.consumers import publish_alerts
 from tarifaro.alerts.models import Alert, SupplyCheck
-from tarifaro.alerts.services import create_alert_if_due
+from tarifaro.alerts.services import build_alert, save_due_alerts
 from tarifaro.comparisons.services import run_comparison
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
@@ -28,19 +28,15 @@ def get_last_scheduled_start(now: datetime) -> datetime:
     return start if start <= now else start - timedelta(days=1)
 
 
-def list_watched_supplies() -> QuerySet[Supply]:
-    return Supply.objects.filter(user__deletion_requested_at=None)
+def list_pending_supplies(run_start: datetime) -> QuerySet[Supply]:
+    """Return the supplies that existed at `run_start` and have not been checked since."""
+    return Supply.objects.filter(
+        created_at__lte=run_start, user__deletion_requested_at=None
+    ).exclude(last_check__checked_at__gte=run_start)
 
 
 def iterate_pending_batches(run_start: datetime) -> Iterator[list[UUID]]:
-    """Yield the supplies that existed at `run_start` and have not been checked since."""
-    supply_ids = (
-        list_watched_supplies()
-        .filter(created_at__lte=run_start)
-        .exclude(last_check__checked_at__gte=run_start)
-        .order_by("id")
-        .values_list("id", flat=True)
-    )
+    supply_ids = list_pending_supplies(run_start).order_by("id").values_list("id", flat=True)
     batch = list(supply_ids[:BATCH_SIZE])
     while batch:
         yield batch
@@ -49,26 +45,35 @@ def iterate_pending_batches(run_start: datetime) -> Iterator[list[UUID]]:
 
 def check_supplies(supply_ids: list[UUID], run_start: datetime, now: datetime) -> None:
     prices = PriceSnapshot(now)
-    alerts = []
-    for supply_id in supply_ids:
+    alerts_by_supply = {}
+    for supply in list_pending_supplies(run_start).filter(id__in=supply_ids).select_related("user"):
         try:
-            if alert := check_supply(supply_id, run_start, prices):
-                alerts.append(alert)
+            alerts_by_supply[supply] = build_alert(supply, run_comparison(supply, prices))
         except OperationalError:
             # Each remaining supply would wait for the same connection timeout.
             raise
         except Exception:
-            logger.exception("The nightly comparison of supply %s failed.", supply_id)
-    publish_alerts(alerts)
+            logger.exception("The nightly comparison of supply %s failed.", supply.id)
+    publish_alerts(record_checks(alerts_by_supply, now))
 
 
 @transaction.atomic
-def check_supply(supply_id: UUID, run_start: datetime, prices: PriceSnapshot) -> Alert | None:
-    # The row lock serializes workers. Only a later query sees what the previous holder wrote.
-    supplies = list_watched_supplies().select_for_update(of=["self"], no_key=True)
-    supply = supplies.select_related("user").filter(id=supply_id).first()
-    checks = SupplyCheck.objects.filter(supply_id=supply_id, checked_at__gte=run_start)
-    if supply is None or checks.exists():
-        return None
-    SupplyCheck(supply=supply, checked_at=prices.now).save()
-    return create_alert_if_due(supply, run_comparison(supply, prices))
+def record_checks(alerts_by_supply: dict[Supply, Alert | None], now: datetime) -> list[Alert]:
+    """Mark the supplies as checked and return the alerts that were saved."""
+    supplies = lock_unchanged_supplies(list(alerts_by_supply))
+    SupplyCheck.objects.bulk_create(
+        [SupplyCheck(supply=supply, checked_at=now) for supply in supplies],
+        update_conflicts=True,
+        unique_fields=["supply"],
+        update_fields=["checked_at"],
+    )
+    alerts = [alert for supply in supplies if (alert := alerts_by_supply[supply])]
+    return save_due_alerts(alerts, now)
+
+
+def lock_unchanged_supplies(supplies: list[Supply]) -> list[Supply]:
+    """A supply that was edited during its comparison is left pending."""
+    # Every worker locks in id order, so overlapping batches cannot deadlock.
+    rows = Supply.objects.filter(id__in=[supply.id for supply in supplies]).order_by("id")
+    change_times = dict(rows.select_for_update(no_key=True).values_list("id", "data_changed_at"))
+    return [supply for supply in supplies if change_times.get(supply.id) == supply.data_changed_at]

@@ -9,16 +9,15 @@ MIN_ALERT_INTERVAL = timedelta(days=7)
 ALERT_RETENTION = timedelta(days=90)
 
 
-def create_alert_if_due(supply: Supply, result: ComparisonResult) -> Alert | None:
-    """Alert on the cheapest offer that reaches the threshold. The caller locks `supply`."""
+def build_alert(supply: Supply, result: ComparisonResult) -> Alert | None:
+    """Return an unsaved alert for the cheapest offer that reaches the user's threshold."""
     threshold_eur = supply.user.alert_threshold_eur
     offer = next((offer for offer in result.results if saves_at_least(offer, threshold_eur)), None)
-    recent_alerts = supply.alerts.filter(sent_at__gt=result.run_at - MIN_ALERT_INTERVAL)
-    if offer is None or recent_alerts.exists():
+    if offer is None:
         return None
     assert offer.saving_eur is not None
     assert result.current_annual_eur is not None
-    return Alert.objects.create(
+    return Alert(
         supply=supply,
         tariff_id=offer.tariff_id,
         saving_eur=offer.saving_eur,
@@ -32,6 +31,17 @@ def saves_at_least(offer: RankedOffer, threshold_eur: int) -> bool:
     if offer.saving_eur is None or offer.saving_eur < threshold_eur:
         return False
     return offer.recent_saving_eur is None or offer.recent_saving_eur >= threshold_eur
+
+
+def save_due_alerts(alerts: list[Alert], now: datetime) -> list[Alert]:
+    """Save the alerts whose supply has no recent one. The caller holds the supplies' row locks."""
+    recent_alerts = Alert.objects.filter(
+        supply__in=[alert.supply_id for alert in alerts], sent_at__gt=now - MIN_ALERT_INTERVAL
+    )
+    alerted_ids = set(recent_alerts.values_list("supply_id", flat=True))
+    return Alert.objects.bulk_create(
+        alert for alert in alerts if alert.supply_id not in alerted_ids
+    )
 
 
 def mark_alert_read(alert: Alert) -> None:

@@ -29,6 +29,17 @@ async def listen_during_run(tokens, timeout_seconds=10):
         return None if is_silent else await socket.receive_message()
 
 
+def run_before_recording(monkeypatch, action):
+    """Run `action` between a batch's comparisons and its final transaction."""
+    record_checks = nightly.record_checks
+
+    def record_after_action(*args):
+        action()
+        return record_checks(*args)
+
+    monkeypatch.setattr(nightly, "record_checks", record_after_action)
+
+
 def test_batches_cover_every_supply(monkeypatch):
     monkeypatch.setattr(nightly, "BATCH_SIZE", 2)
     SupplyFactory.create_batch(4)
@@ -39,20 +50,30 @@ def test_batches_cover_every_supply(monkeypatch):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_workers_send_one_alert(supply):
+def test_concurrent_workers_send_one_alert(supply, monkeypatch):
     barrier = Barrier(3)
+    run_before_recording(monkeypatch, lambda: barrier.wait(timeout=30))
 
-    def run_worker(index):
-        run_start = NOW + timedelta(seconds=index)
-        connection.ensure_connection()
-        barrier.wait(timeout=10)
-        nightly.check_supplies([supply.id], run_start, run_start)
+    def run_worker(_):
+        nightly.check_supplies([supply.id], NOW, NOW)
         connection.close()
 
     with ThreadPoolExecutor(3) as executor:
         list(executor.map(run_worker, range(3)))
 
     assert Alert.objects.count() == 1
+
+
+def test_supply_edited_during_its_comparison_gets_no_stale_alert(
+    client, supply, cheaper_offer, monkeypatch, time_machine
+):
+    time_machine.shift(timedelta(minutes=1))
+    changes = {"current_tariff_id": cheaper_offer.id}
+    run_before_recording(monkeypatch, lambda: client.patch(f"/supplies/{supply.id}", changes))
+
+    start_nightly_comparison()
+
+    assert not Alert.objects.exists()
 
 
 def test_home_reads_the_stored_result(client, time_machine):
