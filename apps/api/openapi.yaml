@@ -2141,7 +2141,7 @@ paths:
               schema:
                 type: array
                 items:
-                  $ref: '#/components/schemas/Tariff'
+                  $ref: '#/components/schemas/TariffSummary'
           description: ''
         default:
           description: Error
@@ -5178,9 +5178,9 @@ components:
           readOnly: true
         current_tariff:
           allOf:
-          - $ref: '#/components/schemas/Tariff'
-          readOnly: true
+          - $ref: '#/components/schemas/TariffSummary'
           nullable: true
+          readOnly: true
         meter_status:
           enum:
           - none
@@ -5418,31 +5418,26 @@ components:
       required:
       - body
       - subject
-    Tariff:
+    TariffSummary:
       type: object
       properties:
         id:
           type: string
           format: uuid
-          readOnly: true
+        name:
+          type: string
         supplier:
           type: string
-          readOnly: true
           nullable: true
         logo_url:
           type: string
           nullable: true
-          readOnly: true
-        name:
-          type: string
-          readOnly: true
         kind:
           enum:
           - electricity
           - gas
           type: string
-          x-spec-enum-id: 51e325f9a2950aa8
-          readOnly: true
+          x-spec-enum-id: 03fe6ce6bf2855c4
         type:
           enum:
           - fixed
@@ -5451,204 +5446,47 @@ components:
           - indexed
           - regulated
           type: string
-          x-spec-enum-id: 7e87d0ffd3f097bf
-          readOnly: true
+          x-spec-enum-id: d9e859535f005bad
+        gas_toll_band:
+          enum:
+          - rl1
+          - rl2
+          - rl3
+          - null
+          type: string
+          x-spec-enum-id: e19d72869d91feaf
+          nullable: true
         energy_price_p1:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
         energy_price_p2:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
         energy_price_p3:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
         power_price_p1:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
         power_price_p2:
           type: number
           format: double
-          maximum: 10
-          minimum: -10
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        index_margin_price:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
         energy_discount_percent:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        surcharge_price:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        fixed_monthly_eur:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        fixed_daily_eur:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        is_introductory:
-          type: boolean
-          readOnly: true
-        intro_month_count:
-          type: integer
-          readOnly: true
-          nullable: true
-        later_energy_price_p1:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-          nullable: true
-        later_energy_price_p2:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-          nullable: true
-        later_energy_price_p3:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-          nullable: true
-        special_rule:
-          enum:
-          - schedule
-          - chosen_hours
-          - chosen_consecutive_hours
-          - chosen_weekday
-          - top_hours
-          type: string
-          x-spec-enum-id: 9cc2dc7148d1f8a6
-          readOnly: true
-        special_energy_price:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        special_hour_count:
-          type: integer
-          readOnly: true
-        special_hours:
-          type: array
-          items:
-            type: integer
-            maximum: 2147483647
-            minimum: -2147483648
-          readOnly: true
-        special_weekdays:
-          type: array
-          items:
-            type: integer
-            maximum: 2147483647
-            minimum: -2147483648
-          readOnly: true
-        special_months:
-          type: array
-          items:
-            type: integer
-            maximum: 2147483647
-            minimum: -2147483648
-          readOnly: true
         surplus_price:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
           nullable: true
-          description: Empty if unknown.
-        has_indexed_surplus:
-          type: boolean
-          readOnly: true
-        surplus_fee_price:
-          type: number
-          format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        surplus_cap_excludes_tolls:
-          type: boolean
-          readOnly: true
         virtual_battery_percent:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
-        virtual_battery_monthly_eur:
+        fixed_monthly_eur:
           type: number
           format: double
-          maximum: 1000
-          minimum: -1000
-          exclusiveMaximum: true
-          exclusiveMinimum: true
-          readOnly: true
+        fixed_daily_eur:
+          type: number
+          format: double
         discount_conditions:
           type: array
           items:
@@ -5658,63 +5496,17 @@ components:
             - solar
             - electric_vehicle
             type: string
-            x-spec-enum-id: 1f9df1ca3bcf4e5a
-          readOnly: true
-          description: 'A supply must meet all of them. Any of: second_home, seasonal,
-            solar, electric_vehicle.'
-        gas_toll_band:
-          enum:
-          - rl1
-          - rl2
-          - rl3
-          type: string
-          x-spec-enum-id: 4c0625cd61f29651
-          readOnly: true
-        min_power_kw:
-          type: number
-          format: double
-          readOnly: true
-          nullable: true
-        max_power_kw:
-          type: number
-          format: double
-          readOnly: true
-          nullable: true
-        min_annual_kwh:
-          type: integer
-          readOnly: true
-          nullable: true
-        max_annual_kwh:
-          type: integer
-          readOnly: true
-          nullable: true
-        minimum_term_months:
-          type: integer
-          readOnly: true
-          nullable: true
-          description: 0 for none; empty if unknown.
-        new_customers_only:
-          type: boolean
-          readOnly: true
+            x-spec-enum-id: 4092b17eb84b7123
         valid_from:
           type: string
           format: date
-          readOnly: true
         valid_to:
           type: string
           format: date
-          readOnly: true
           nullable: true
-          description: The last day on offer.
         checked_on:
           type: string
           format: date
-          readOnly: true
-          description: When the prices were last verified.
-        url:
-          type: string
-          format: uri
-          readOnly: true
       required:
       - checked_on
       - discount_conditions
@@ -5725,41 +5517,17 @@ components:
       - fixed_daily_eur
       - fixed_monthly_eur
       - gas_toll_band
-      - has_indexed_surplus
       - id
-      - index_margin_price
-      - intro_month_count
-      - is_introductory
       - kind
-      - later_energy_price_p1
-      - later_energy_price_p2
-      - later_energy_price_p3
       - logo_url
-      - max_annual_kwh
-      - max_power_kw
-      - min_annual_kwh
-      - min_power_kw
-      - minimum_term_months
       - name
-      - new_customers_only
       - power_price_p1
       - power_price_p2
-      - special_energy_price
-      - special_hour_count
-      - special_hours
-      - special_months
-      - special_rule
-      - special_weekdays
       - supplier
-      - surcharge_price
-      - surplus_cap_excludes_tolls
-      - surplus_fee_price
       - surplus_price
       - type
-      - url
       - valid_from
       - valid_to
-      - virtual_battery_monthly_eur
       - virtual_battery_percent
     TemperatureBand:
       type: object

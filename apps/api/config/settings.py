@@ -5,7 +5,8 @@ from pathlib import Path
 from typing import Any
 
 import environ
-from celery.schedules import crontab
+
+from config import schedule
 
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -127,11 +128,39 @@ STORAGES = {
 vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
 
 # Outside data is downloaded only from the publishers whose URL is set.
 ESIOS_URL = env.str("ESIOS_URL", default="")
 ESIOS_TOKEN = env.str("ESIOS_TOKEN", default="")
 OMIE_URL = env.str("OMIE_URL", default="")
+AEMET_URL = env.str("AEMET_URL", default="")
+AEMET_API_KEY = env.str("AEMET_API_KEY", default="")
+FUEL_PRICES_URL = env.str("FUEL_PRICES_URL", default="")
+CHARGERS_URL = env.str("CHARGERS_URL", default="")
+
+# The operator's own Datadis account, which households authorize.
+DATADIS_URL = env.str("DATADIS_URL", default="")
+DATADIS_USERNAME = env.str("DATADIS_USERNAME", default="")
+DATADIS_PASSWORD = env.str("DATADIS_PASSWORD", default="")
+
+# The inverter makers' clouds, called only for a user who links an inverter.
+HUAWEI_URL = env.str("HUAWEI_URL", default="https://{server}.fusionsolar.huawei.com/thirdData")
+SOLAX_URL = env.str("SOLAX_URL", default="https://global.solaxcloud.com")
+FOXESS_URL = env.str("FOXESS_URL", default="https://www.foxesscloud.com")
+
+# A sign-in provider is offered only on the platforms whose client id is set.
+GOOGLE_ANDROID_CLIENT_ID = env.str("GOOGLE_ANDROID_CLIENT_ID", default="")
+GOOGLE_IOS_CLIENT_ID = env.str("GOOGLE_IOS_CLIENT_ID", default="")
+APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID", default="")
+JWKS_URLS = {
+    "google": env.str("GOOGLE_JWKS_URL", default="https://www.googleapis.com/oauth2/v3/certs"),
+    "apple": env.str("APPLE_JWKS_URL", default="https://appleid.apple.com/auth/keys"),
+}
+
+# Without these, the app hides the chat link and the webhook refuses every request.
+ASSISTANT_URL = env.str("ASSISTANT_URL", default="")
+TELEGRAM_WEBHOOK_SECRET = env.str("TELEGRAM_WEBHOOK_SECRET", default="")
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tarifaro.accounts.authentication.BearerAuthentication"],
@@ -145,6 +174,14 @@ REST_FRAMEWORK: dict[str, Any] = {
         "email_codes": "10/hour",
         "uploads": "60/hour",
         "comparisons": "120/min",
+        "bills": "240/min",
+        "bill_files": "60/min",
+        "meter_links": "20/day",
+        "meter_syncs": "30/hour",
+        "inverter_links": "20/hour",
+        "solar_designs": "120/min",
+        "tickets": "10/hour",
+        "exports": "10/hour",
     },
     "NUM_PROXIES": 0,
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
@@ -170,26 +207,8 @@ CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
-CELERY_BEAT_SCHEDULE = {
-    # OMIE publishes at about 13:30, and REE at about 20:15.
-    "download-recent-prices": {
-        "task": "tarifaro.tariffs.tasks.download_recent_prices",
-        "schedule": crontab(hour="6,14,20,22", minute=40),
-    },
-    "record-heartbeat": {
-        "task": "tarifaro.core.tasks.record_heartbeat",
-        "schedule": crontab(),
-        "options": {"expires": 60},
-    },
-    "delete-expired-responses": {
-        "task": "tarifaro.core.tasks.delete_expired_responses",
-        "schedule": crontab(minute=10),
-    },
-    "delete-expired-credentials": {
-        "task": "tarifaro.accounts.tasks.delete_expired_credentials",
-        "schedule": crontab(hour=2, minute=20),
-    },
-}
+CELERY_BEAT_SCHEDULE = schedule.BEAT_SCHEDULE
+NIGHTLY_COMPARISON_HOUR = schedule.NIGHTLY_COMPARISON_HOUR
 
 LOGGING = {
     "version": 1,
@@ -204,15 +223,3 @@ LOGGING = {
         "httpx": {"level": "WARNING"},
     },
 }
-
-from config.wiring.academy import *  # noqa: E402, F403
-from config.wiring.alerts import *  # noqa: E402, F403
-from config.wiring.bills import *  # noqa: E402, F403
-from config.wiring.meters import *  # noqa: E402, F403
-from config.wiring.solar import *  # noqa: E402, F403
-from config.wiring.stations import *  # noqa: E402, F403
-
-for wiring_name in ["academy", "alerts", "bills", "meters", "solar", "stations"]:
-    wiring = __import__(f"config.wiring.{wiring_name}", fromlist=["_"])
-    CELERY_BEAT_SCHEDULE.update(wiring._BEAT_SCHEDULE)
-    REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"].update(wiring._THROTTLE_RATES)

@@ -3,6 +3,8 @@ from django.urls import include, path
 
 admin.site.site_header = admin.site.site_title = "Tarifaro"
 
+handler404 = "tarifaro.core.error_handler.render_exception"
+
 urlpatterns = [
     path("admin/", admin.site.urls),
     path("", include("tarifaro.core.urls")),

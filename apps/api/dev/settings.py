@@ -2,22 +2,12 @@
 
 import os
 
-from dev.wiring import (
-    academy_environment,
-    alerts_environment,
-    bills_environment,
-    meters_environment,
-    solar_environment,
-    stations_environment,
-)
+from dev.fakes import datadis
+
+# The development API also serves the fake outside services.
+FAKES_URL = os.environ.get("DEV_API_URL", "http://127.0.0.1:8000") + "/fakes"
 
 ENVIRONMENT_DEFAULTS = {
-    **bills_environment.ENVIRONMENT_DEFAULTS,
-    **meters_environment.ENVIRONMENT_DEFAULTS,
-    **alerts_environment.ENVIRONMENT_DEFAULTS,
-    **solar_environment.ENVIRONMENT_DEFAULTS,
-    **stations_environment.ENVIRONMENT_DEFAULTS,
-    **academy_environment.ENVIRONMENT_DEFAULTS,
     "ENCRYPTION_KEYS": "aW5zZWN1cmUta2V5LWZvci1kZXZlbG9wbWVudC0wMDA=",
     "SECRET_KEY": "insecure-key-for-development-only-0123456789",
     "ALLOWED_HOSTS": "*",
@@ -25,6 +15,20 @@ ENVIRONMENT_DEFAULTS = {
     "REDIS_URL": "redis://127.0.0.1:6379/0",
     "EMAIL_URL": "consolemail://",
     "EMAIL_FROM": "Tarifaro <hola@tarifaro.test>",
+    "DATADIS_URL": f"{FAKES_URL}/datadis/",
+    "DATADIS_USERNAME": datadis.OPERATOR_NIF,
+    "DATADIS_PASSWORD": datadis.OPERATOR_PASSWORD,
+    "GOOGLE_ANDROID_CLIENT_ID": "fake-google-android-client",
+    "GOOGLE_IOS_CLIENT_ID": "fake-google-ios-client",
+    "APPLE_CLIENT_ID": "fake-apple-client",
+    "GOOGLE_JWKS_URL": f"{FAKES_URL}/id-provider/keys",
+    "APPLE_JWKS_URL": f"{FAKES_URL}/id-provider/keys",
+    "HUAWEI_URL": f"{FAKES_URL}/huawei",
+    "SOLAX_URL": f"{FAKES_URL}/solax",
+    "FOXESS_URL": f"{FAKES_URL}/foxess",
+    "SUPPORT_EMAIL": "soporte@tarifaro.test",
+    "ASSISTANT_URL": f"{FAKES_URL}/telegram",
+    "TELEGRAM_WEBHOOK_SECRET": "insecure-secret-for-development",
 }
 for name, value in ENVIRONMENT_DEFAULTS.items():
     os.environ.setdefault(name, value)

@@ -1,14 +1,20 @@
+import { SocketPushGateway } from "@/lib/alerts/socket-push-gateway";
+import { openSocket } from "@/lib/device/socket";
 import type { Services } from "@/lib/services";
 
+import { stubBackgroundTask } from "./fakes/background-task";
 import { browserConnectivity } from "./fakes/connectivity";
 import { browserFilePicker } from "./fakes/file-picker";
+import { browserFileSharer } from "./fakes/file-sharer";
+import { createBlobUri, FakeFileStore } from "./fakes/file-store";
+import { browserLocator } from "./fakes/locator";
+import { BrowserMapView } from "./fakes/map-view";
+import { FakeNotifier } from "./fakes/notifier";
+import { browserPdfPrinter } from "./fakes/pdf-printer";
+import { browserPhotoPicker } from "./fakes/photo-picker";
+import { fakeQrScanner } from "./fakes/qr-scanner";
 import { fakeSecureStorage } from "./fakes/secure-storage";
-import { createAcademyServices } from "./wiring/academy";
-import { createAlertsServices } from "./wiring/alerts";
-import { createBillsServices } from "./wiring/bills";
-import { createMetersServices } from "./wiring/meters";
-import { createSolarServices } from "./wiring/solar";
-import { createStationsServices } from "./wiring/stations";
+import { createFakeSocialSignIn } from "./fakes/social-sign-in";
 
 /** The services of the browser preview: the real API, and fakes for the phone's modules. */
 export function createPreviewServices(apiUrl: string): Services {
@@ -18,11 +24,19 @@ export function createPreviewServices(apiUrl: string): Services {
     secureStorage: fakeSecureStorage,
     connectivity: browserConnectivity,
     filePicker: browserFilePicker,
-    ...createBillsServices(apiUrl),
-    ...createMetersServices(apiUrl),
-    ...createAlertsServices(apiUrl),
-    ...createSolarServices(apiUrl),
-    ...createStationsServices(apiUrl),
-    ...createAcademyServices(apiUrl),
+    fileStore: new FakeFileStore(createBlobUri),
+    fileSharer: browserFileSharer,
+    qrScanner: fakeQrScanner,
+    photoPicker: browserPhotoPicker,
+    openSocket,
+    createPushGateway: connection =>
+      new SocketPushGateway(connection, stubBackgroundTask),
+    notifier: new FakeNotifier(({ title, body }) =>
+      console.info(`Notification: ${title}. ${body}`),
+    ),
+    socialSignIn: createFakeSocialSignIn(apiUrl),
+    MapView: BrowserMapView,
+    locator: browserLocator,
+    pdfPrinter: browserPdfPrinter,
   };
 }

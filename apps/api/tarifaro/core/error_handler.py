@@ -3,7 +3,8 @@ from typing import Any
 
 from django.core.exceptions import RequestDataTooBig, TooManyFieldsSent, TooManyFilesSent
 from django.db import OperationalError as DatabaseUnavailableError
-from drf_standardized_errors.handler import ExceptionHandler
+from django.http import HttpRequest, JsonResponse
+from drf_standardized_errors.handler import ExceptionHandler, exception_handler
 from kombu.exceptions import OperationalError as BrokerUnavailableError
 from rest_framework.exceptions import APIException, ParseError
 from rest_framework.response import Response
@@ -44,3 +45,10 @@ class ErrorHandler(ExceptionHandler):
             logger.error("A dependency is unavailable: %r", self.exc)
         else:
             super().report_exception(exc, response)
+
+
+def render_exception(request: HttpRequest, exception: Exception) -> JsonResponse:
+    """Give the standard error shape to an exception raised outside a DRF view."""
+    response = exception_handler(exception, {"view": None, "request": None})  # type: ignore[typeddict-item]
+    assert response is not None
+    return JsonResponse(response.data, status=response.status_code)

@@ -5,10 +5,10 @@ from collections.abc import Callable
 
 from cryptography.fernet import Fernet
 from django.db import OperationalError, transaction
-from django.http import HttpRequest, HttpResponse, JsonResponse
+from django.http import HttpRequest, HttpResponse
 from django.utils.crypto import salted_hmac
-from drf_standardized_errors.handler import exception_handler
 
+from tarifaro.core.error_handler import render_exception
 from tarifaro.core.models import StoredResponse
 
 # The outcome of these can change without a change to the request.
@@ -26,9 +26,7 @@ class IdempotencyMiddleware:
         try:
             return self.respond_once(request, f"{request.method} {request.path} {key}")
         except OperationalError as error:
-            failure = exception_handler(error, {"view": None, "request": None})  # type: ignore[typeddict-item]
-            assert failure is not None
-            return JsonResponse(failure.data, status=failure.status_code)
+            return render_exception(request, error)
 
     @transaction.atomic
     def respond_once(self, request: HttpRequest, key: str) -> HttpResponse:

@@ -5,6 +5,7 @@ from celery import shared_task
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from tarifaro.core.queueing import queue_on_commit
 from tarifaro.meters.datadis.login import is_datadis_configured
 from tarifaro.meters.models import MeterLink
 from tarifaro.meters.reminders import send_due_reminders
@@ -36,4 +37,4 @@ def queue_runs(links: QuerySet[MeterLink], now: datetime) -> None:
     for link_id in links.values_list("id", flat=True):
         open_link = MeterLink.objects.filter(id=link_id).exclude(next_run_at=None)
         if open_link.update(is_running=True, next_run_at=now + REQUEUE_INTERVAL):
-            run_meter_link.delay_on_commit(link_id)
+            queue_on_commit(run_meter_link, link_id)

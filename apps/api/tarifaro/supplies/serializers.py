@@ -9,7 +9,8 @@ from tarifaro.core.models import list_choices
 from tarifaro.pricing.social_discount import DiscountCategory
 from tarifaro.supplies.locations import locate_postcodes
 from tarifaro.supplies.models import Supply
-from tarifaro.tariffs.serializers import TariffSerializer, TypedPricesSerializer
+from tarifaro.tariffs.serializers import TariffSummarySerializer, TypedPricesSerializer
+from tarifaro.tariffs.summaries import TariffSummary, summarize_tariff
 from tarifaro.tariffs.typed_prices import get_typed_prices
 
 EDITABLE_FIELDS = [
@@ -31,7 +32,7 @@ EDITABLE_FIELDS = [
 
 class SupplySerializer(serializers.ModelSerializer):
     current_tariff_id = serializers.UUIDField(read_only=True, allow_null=True)
-    current_tariff = TariffSerializer(read_only=True, allow_null=True)
+    current_tariff = serializers.SerializerMethodField()
     current_prices = serializers.SerializerMethodField()
     social_discount = serializers.ChoiceField(list_choices(DiscountCategory), allow_blank=True)
     latitude = serializers.SerializerMethodField()
@@ -51,6 +52,10 @@ class SupplySerializer(serializers.ModelSerializer):
             "longitude",
         ]
         read_only_fields = fields
+
+    @extend_schema_field(TariffSummarySerializer(allow_null=True))
+    def get_current_tariff(self, supply: Supply) -> TariffSummary | None:
+        return summarize_tariff(supply.current_tariff) if supply.current_tariff else None
 
     @extend_schema_field(TypedPricesSerializer(allow_null=True))
     def get_current_prices(self, supply: Supply) -> dict[str, Any] | None:

@@ -15,6 +15,8 @@ from tarifaro.tariffs.models import EnergyKind, Tariff
 from tarifaro.tariffs.selectors import list_visible_tariffs
 from tarifaro.tariffs.typed_prices import create_private_tariff
 
+# Home compares all of a user's supplies in one request.
+MAX_SUPPLY_COUNT = 100
 TARIFF_KEYS = {"current_tariff_id", "current_prices"}
 
 
@@ -24,6 +26,9 @@ def create_supply(user: User, values: dict[str, Any], now: datetime) -> Supply:
     User.objects.select_for_update(no_key=True).get(id=user.id)
     if user.supplies.filter(cups__startswith=get_base_cups(values["cups"])).exists():
         raise ConflictError("cups_duplicate", "The user already has a supply with this cups.")
+    if user.supplies.count() >= MAX_SUPPLY_COUNT:
+        message = f"A user can have at most {MAX_SUPPLY_COUNT} supplies."
+        raise ConflictError("supply_limit", message, max_count=MAX_SUPPLY_COUNT)
     return save_supply(Supply(user=user), values, now)
 
 

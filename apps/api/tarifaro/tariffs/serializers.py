@@ -5,15 +5,15 @@ from rest_framework import serializers
 
 from tarifaro.core.serializers import ResultSerializer
 from tarifaro.tariffs.market.daily import PriceDay
-from tarifaro.tariffs.models import EnergyKind, PowerPriceUnit, Tariff
+from tarifaro.tariffs.models import EnergyKind, PowerPriceUnit
 from tarifaro.tariffs.models.tariff_constraints import (
     MAX_DAILY_FEE_EUR,
     MAX_DAILY_POWER_PRICE,
     MAX_ENERGY_PRICE,
     MAX_MONTHLY_FEE_EUR,
 )
-from tarifaro.tariffs.selectors import get_logo_url
 from tarifaro.tariffs.social_discount import Assessment
+from tarifaro.tariffs.summaries import TariffSummary
 from tarifaro.tariffs.typed_prices import DAYS_PER_UNIT, PRICE_DECIMAL_PLACES, TypedPrices
 
 MIN_ENERGY_PRICE = Decimal("0.001")
@@ -25,17 +25,9 @@ class TariffQuerySerializer(serializers.Serializer):
     kind = serializers.ChoiceField(EnergyKind.choices, default=EnergyKind.ELECTRICITY.value)
 
 
-class TariffSerializer(serializers.ModelSerializer):
-    supplier = serializers.CharField(source="supplier.name", allow_null=True, read_only=True)
-    logo_url = serializers.SerializerMethodField()
-
+class TariffSummarySerializer(ResultSerializer):
     class Meta:
-        model = Tariff
-        exclude = ["owner", "power_price_unit", "updated_at"]
-        read_only_fields = [field.name for field in Tariff._meta.fields]
-
-    def get_logo_url(self, tariff: Tariff) -> str | None:
-        return get_logo_url(tariff.supplier.logo.name) if tariff.supplier else None
+        dataclass = TariffSummary
 
 
 class PriceField(serializers.DecimalField):

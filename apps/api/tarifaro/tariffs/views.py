@@ -11,7 +11,6 @@ from tarifaro.core.validation import validate_input
 from tarifaro.core.views import PublicView
 from tarifaro.pricing.social_discount import Applicant
 from tarifaro.pricing.zones import get_zone
-from tarifaro.tariffs import selectors
 from tarifaro.tariffs.market.daily import list_price_days
 from tarifaro.tariffs.models import Supplier
 from tarifaro.tariffs.serializers import (
@@ -20,18 +19,18 @@ from tarifaro.tariffs.serializers import (
     PriceDaySerializer,
     PriceQuerySerializer,
     TariffQuerySerializer,
-    TariffSerializer,
+    TariffSummarySerializer,
 )
 from tarifaro.tariffs.social_discount import assess_applicant
+from tarifaro.tariffs.summaries import summarize_catalogue
 
 
 class TariffListView(APIView):
-    @extend_schema(parameters=[TariffQuerySerializer], responses=TariffSerializer(many=True))
+    @extend_schema(parameters=[TariffQuerySerializer], responses=TariffSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
         """List the catalogue's offers that are valid today."""
         query = validate_input(TariffQuerySerializer, request.query_params)
-        tariffs = selectors.list_catalogue(query["kind"], timezone.localdate())
-        return Response(TariffSerializer(tariffs, many=True).data)
+        return Response(summarize_catalogue(query["kind"], timezone.localdate()))
 
 
 class LogoView(PublicView):

@@ -123,3 +123,10 @@ def test_supply_of_another_user_is_not_found(client, method):
     response = getattr(client, method)(f"/supplies/{SupplyFactory().id}")
 
     assert response.status_code == 404
+
+
+def test_supply_above_the_limit_is_refused(client, user):
+    SupplyFactory.create_batch(100, user=user)
+    body = {"alias": "Otra", "cups": "ES0021000000000001RK", "postcode": "28001", "kind": "gas"}
+
+    assert get_error_code(client.post("/supplies", body)) == "supply_limit"

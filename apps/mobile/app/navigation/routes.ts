@@ -1,12 +1,10 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { AcademyParams } from "./wiring/academy";
-import type { AlertsParams } from "./wiring/alerts";
-import type { BillsParams } from "./wiring/bills";
-import type { MetersParams } from "./wiring/meters";
-import type { SolarParams } from "./wiring/solar";
-import type { StationsParams } from "./wiring/stations";
+import type { Schemas } from "@/lib/api/types";
+import type { Bounds } from "@/lib/map/geometry";
+import type { StationFilter } from "@/lib/stations/filter";
+import type { FuelType, StationKey } from "@/lib/stations/station";
 
 export type MainTabParams = {
   Home: undefined;
@@ -24,22 +22,49 @@ export type SupplyTabParams = {
   Weather: undefined;
 };
 
-export type RootStackParams = BillsParams &
-  MetersParams &
-  AlertsParams &
-  SolarParams &
-  StationsParams &
-  AcademyParams & {
-    SignIn: undefined;
-    Main: NavigatorScreenParams<MainTabParams> | undefined;
-    Supply: { supplyId: string; screen?: keyof SupplyTabParams };
-    AddSupply: undefined;
-    EditSupply: { supplyId: string; isTariffOnly?: boolean };
-    ConsumptionImport: { supplyId: string };
-    Prices: undefined;
-    SocialDiscount: undefined;
-    Offer: { supplyId: string; tariffId: string };
+export type RootStackParams = {
+  SignIn: undefined;
+  Main: NavigatorScreenParams<MainTabParams> | undefined;
+  Supply: { supplyId: string; screen?: keyof SupplyTabParams };
+  AddSupply: undefined;
+  EditSupply: { supplyId: string; isTariffOnly?: boolean };
+  ConsumptionImport: { supplyId: string };
+  Prices: undefined;
+  SocialDiscount: undefined;
+  Offer: { supplyId: string; tariffId: string };
+  BillImport: { supplyId?: string };
+  BillScan: { supplyId?: string };
+  BillReview: { supplyId?: string; draft?: Schemas["BillDraftResult"] };
+  AddSupplyFromBill: {
+    draft: Schemas["BillDraftResult"];
+    bill: Schemas["BillCreateRequest"];
   };
+  Bill: { supplyId: string; billId: string };
+  EditBill: { bill: Schemas["Bill"] };
+  BillViewer: { bill: Schemas["Bill"] };
+  MeterLink: { supplyId: string };
+  ConsumptionDay: { supplyId: string; date: string };
+  Alerts: undefined;
+  AlertThreshold: undefined;
+  EnableTwoFactor: undefined;
+  DisableTwoFactor: undefined;
+  InverterLink: {
+    supplyId: string;
+    maker?: Schemas["SolarLinkState"]["maker"];
+  };
+  SolarDesign: { supplyId: string; design: Schemas["SolarDesign"] };
+  Station: { stationKey: StationKey; fuel: FuelType };
+  StationGroup: { bounds: Bounds; filter: StationFilter };
+  SavedPlaces: { fuel: FuelType };
+  Guide: { guideId: string };
+  Course: { courseId: string };
+  Lesson: { courseId: string; lessonId: string };
+  Quiz: { courseId: string };
+  Certificate: { courseId: string };
+  Faq: undefined;
+  Contact: { subject?: string };
+  Tickets: undefined;
+};
 
 export type ScreenProps<Name extends keyof RootStackParams> =
   NativeStackScreenProps<RootStackParams, Name>;

@@ -1,14 +1,20 @@
+import { SocketPushGateway } from "@/lib/alerts/socket-push-gateway";
 import type { Services } from "@/lib/services";
 
+import { alertTask } from "./alert-task";
 import { createConnectivity } from "./connectivity";
 import { filePicker } from "./file-picker";
+import { fileSharer } from "./file-sharer";
+import { fileStore } from "./file-store";
+import { locator } from "./locator";
+import { DeviceMapView } from "./map-view";
+import { createNotifier } from "./notifier";
+import { pdfPrinter } from "./pdf-printer";
+import { photoPicker } from "./photo-picker";
+import { qrScanner } from "./qr-scanner";
 import { secureStorage } from "./secure-storage";
-import { createAcademyServices } from "./wiring/academy";
-import { createAlertsServices } from "./wiring/alerts";
-import { createBillsServices } from "./wiring/bills";
-import { createMetersServices } from "./wiring/meters";
-import { createSolarServices } from "./wiring/solar";
-import { createStationsServices } from "./wiring/stations";
+import { socialSignIn } from "./social-sign-in";
+import { openSocket } from "./socket";
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -17,11 +23,17 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStorage,
     connectivity: createConnectivity(apiUrl),
     filePicker,
-    ...createBillsServices(apiUrl),
-    ...createMetersServices(apiUrl),
-    ...createAlertsServices(apiUrl),
-    ...createSolarServices(apiUrl),
-    ...createStationsServices(apiUrl),
-    ...createAcademyServices(apiUrl),
+    fileStore,
+    fileSharer,
+    qrScanner,
+    photoPicker,
+    openSocket,
+    createPushGateway: connection =>
+      new SocketPushGateway(connection, alertTask),
+    notifier: createNotifier(),
+    socialSignIn,
+    MapView: DeviceMapView,
+    locator,
+    pdfPrinter,
   };
 }

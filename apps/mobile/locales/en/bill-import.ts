@@ -32,6 +32,7 @@ export const billImport = {
   },
   reading: {
     title: "Reading your bill…",
+    slow: "This is taking longer than usual. You can wait, or type the details and we'll keep the file with them.",
     uploading: "We're uploading the file and finding its details.",
     page: "Recognising the text on page {{pageNumber}} of {{pageCount}}",
   },

@@ -113,6 +113,8 @@ export const supply = {
     gas_zone_unsupported:
       "We compare gas only on the mainland and in the Balearics.",
     cups_invalid: "The check letters don't match. Check the CUPS on your bill.",
+    supply_limit:
+      "You can have up to {{max_count}} supplies. Delete one to add another.",
     cups_duplicate: "You already have a supply with this CUPS.",
     power_price_implausible:
       "The power price looks wrong. Check whether it's per day, month or year.",

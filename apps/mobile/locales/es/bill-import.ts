@@ -33,6 +33,7 @@ export const billImport = {
   },
   reading: {
     title: "Leyendo tu factura…",
+    slow: "Está tardando más de lo normal. Puedes esperar, o escribir los datos y guardaremos el archivo con ellos.",
     uploading: "Subimos el archivo y buscamos sus datos.",
     page: "Reconociendo el texto de la página {{pageNumber}} de {{pageCount}}",
   },

@@ -114,6 +114,8 @@ export const supply = {
     gas_zone_unsupported: "Solo comparamos gas en la península y Baleares.",
     cups_invalid:
       "Las letras de control no coinciden. Revisa el CUPS en tu factura.",
+    supply_limit:
+      "Puedes tener hasta {{max_count}} suministros. Elimina uno para añadir otro.",
     cups_duplicate: "Ya tienes un suministro con este CUPS.",
     power_price_implausible:
       "El precio de la potencia no cuadra. Revisa si es por día, por mes o por año.",

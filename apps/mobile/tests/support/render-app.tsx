@@ -1,12 +1,18 @@
 import { act, render, screen, userEvent } from "@testing-library/react-native";
 
 import { App } from "@/app/root";
+import { FakeFileStore } from "@/dev/fakes/file-store";
+import { FakeNotifier } from "@/dev/fakes/notifier";
+import { FakePushGateway } from "@/dev/fakes/push-gateway";
+import { fakeQrScanner } from "@/dev/fakes/qr-scanner";
 import { fakeSecureStorage } from "@/dev/fakes/secure-storage";
+import { FakeSocketServer } from "@/dev/fakes/socket-server";
 import { InMemoryApi } from "@/dev/in-memory-api";
 import { TOKENS_KEY } from "@/lib/session";
 
+import { buildCourse, GUIDE } from "./academy-factories";
+import { buildAccount } from "./account-factories";
 import {
-  ACCOUNT,
   buildBreakdown,
   buildComparison,
   buildSupply,
@@ -14,15 +20,9 @@ import {
   buildTariff,
   TOKENS,
 } from "./factories";
-import { academyRoutes, createAcademyServices } from "./wiring/academy";
-import { alertsRoutes, createAlertsServices } from "./wiring/alerts";
-import { billsRoutes, createBillsServices } from "./wiring/bills";
-import { createMetersServices, metersRoutes } from "./wiring/meters";
-import { createSolarServices, solarRoutes } from "./wiring/solar";
-import { createStationsServices, stationsRoutes } from "./wiring/stations";
+import { buildMeterState } from "./meter-factories";
 
 const DEFAULT_ROUTES = {
-  "GET /account": ACCOUNT,
   "GET /summary": { supplies: [buildSupplySummary()] },
   "GET /market-prices": [],
   "GET /tariffs": [
@@ -36,12 +36,14 @@ const DEFAULT_ROUTES = {
   "GET /supplies/{supply_id}": buildSupply(),
   "POST /comparisons": buildComparison(),
   "GET /supplies/{supply_id}/offers/{tariff_id}": buildBreakdown(),
-  ...billsRoutes,
-  ...metersRoutes,
-  ...alertsRoutes,
-  ...solarRoutes,
-  ...stationsRoutes,
-  ...academyRoutes,
+  "GET /bills": [],
+  "GET /supplies/{supply_id}/meter": buildMeterState(),
+  "GET /account": buildAccount(),
+  "GET /alerts": [],
+  "GET /auth/providers": [],
+  "GET /guides": [GUIDE],
+  "GET /courses": [buildCourse()],
+  "GET /assistant": { url: null },
 };
 
 /** Renders the whole app on an in-memory API. `routes` and `services` override the defaults. */
@@ -69,12 +71,17 @@ export async function renderApp({
         fetch: api.fetch,
         secureStorage: fakeSecureStorage,
         connectivity,
-        ...createBillsServices(),
-        ...createMetersServices(),
-        ...createAlertsServices(),
-        ...createSolarServices(),
-        ...createStationsServices(),
-        ...createAcademyServices(),
+        fileStore: new FakeFileStore(),
+        fileSharer: { shareFile: jest.fn() },
+        qrScanner: fakeQrScanner,
+        photoPicker: { pickPhoto: jest.fn() },
+        openSocket: new FakeSocketServer().openSocket,
+        createPushGateway: () => new FakePushGateway(),
+        notifier: new FakeNotifier(jest.fn()),
+        socialSignIn: {
+          platform: "ios",
+          requestIdToken: async () => "id-token-1",
+        },
         ...services,
       }}
     />,

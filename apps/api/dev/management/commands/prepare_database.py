@@ -9,9 +9,7 @@ from django.db import connection
 from django.utils import timezone
 from psycopg import sql
 
-from dev.demo.market_prices import seed_market_prices
-from dev.demo.seed import seed_database
-from dev.wiring import academy, alerts, bills, meters, solar, stations
+from dev.demo.seed import refresh_dated_data, seed_database
 from tarifaro.tariffs.models import RegulatedRate
 
 
@@ -27,13 +25,7 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
         if not RegulatedRate.objects.exists():
             seed_database(timezone.now())
-        seed_market_prices(timezone.now())
-        bills.seed_on_start(timezone.now())
-        meters.seed_on_start(timezone.now())
-        alerts.seed_on_start(timezone.now())
-        solar.seed_on_start(timezone.now())
-        stations.seed_on_start(timezone.now())
-        academy.seed_on_start(timezone.now())
+        refresh_dated_data(timezone.now())
 
 
 def check_redis() -> None:

@@ -7,6 +7,7 @@ from tarifaro.bills.drafts.storage import serialize_extracted
 from tarifaro.bills.extraction.reader import read_document, read_qr_text
 from tarifaro.bills.models import BillDraft
 from tarifaro.bills.tasks import recognize_draft
+from tarifaro.core.queueing import queue_on_commit
 from tarifaro.supplies.models import Supply
 
 
@@ -30,5 +31,5 @@ def create_draft_from_file(user: User, supply: Supply | None, content: bytes) ->
     )
     draft.file.save(f"{draft.id}.{FILE_EXTENSIONS[draft.content_type]}", ContentFile(content))
     if draft.is_recognizing:
-        recognize_draft.delay_on_commit(draft.id)
+        queue_on_commit(recognize_draft, draft.id)
     return draft

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework.parsers import JSONParser, MultiPartParser
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -13,16 +13,17 @@ from tarifaro.bills.drafts import services
 from tarifaro.bills.drafts.results import describe_draft
 from tarifaro.bills.selectors import get_draft
 from tarifaro.bills.serializers import BillDraftCreateSerializer, BillDraftResultSerializer
+from tarifaro.core.parsers import OrjsonParser
 from tarifaro.core.validation import validate_input
 from tarifaro.supplies.selectors import get_supply
 
 
 class BillDraftListView(APIView):
-    parser_classes = [JSONParser, MultiPartParser]
+    parser_classes = [OrjsonParser, MultiPartParser]
 
     @property
     def throttle_scope(self) -> str:
-        return "bills" if self.request.content_type == JSONParser.media_type else "uploads"
+        return "bills" if self.request.content_type == OrjsonParser.media_type else "uploads"
 
     @extend_schema(request=BillDraftCreateSerializer, responses={201: BillDraftResultSerializer})
     def post(self, request: Request) -> Response:

@@ -1,15 +1,17 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ReadingCard } from "@/components/bills/reading-card";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Button } from "@/components/ui/button";
 import { ErrorNotice } from "@/components/ui/error-notice";
+import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
 import type { Schemas } from "@/lib/api/types";
 import { useApi } from "@/lib/runtime";
 
 const POLL_INTERVAL_MS = 1000;
+const SLOW_PAGE_MS = 30_000;
 
 type RecognitionProgressProps = {
   initialDraft: Schemas["BillDraftResult"];
@@ -33,6 +35,12 @@ export function RecognitionProgress({
 
   const pageCount = draft.scanned_page_count;
   const pageNumber = Math.min(draft.recognized_page_count + 1, pageCount);
+  const [slowPageNumber, setSlowPageNumber] = useState<number | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlowPageNumber(pageNumber), SLOW_PAGE_MS);
+    return () => clearTimeout(timer);
+  }, [pageNumber]);
+
   const message = t("billImport.reading.page", { pageNumber, pageCount });
   return (
     <ScrollContent>
@@ -44,6 +52,9 @@ export function RecognitionProgress({
           max={pageCount + 1}
         />
       </ReadingCard>
+      {slowPageNumber === pageNumber && (
+        <Notice tone="warning" message={t("billImport.reading.slow")} />
+      )}
       <ErrorNotice error={error} />
       <Button
         variant="ghost"

@@ -18,7 +18,7 @@ const NUMBER_FIELDS = [
 
 export function buildDraftValues(
   draft: Schemas["BillDraftResult"],
-  tariffs: Schemas["Tariff"][],
+  tariffs: Schemas["TariffSummary"][],
   formatter: Formatter,
 ): SupplyFormValues {
   const tariff =

@@ -20,7 +20,7 @@ export const EMPTY_VALUES = {
   has_solar: false,
   has_electric_vehicle: false,
   tariffSource: "catalogue" as "catalogue" | "typed" | "unknown",
-  tariff: null as Schemas["Tariff"] | null,
+  tariff: null as Schemas["TariffSummary"] | null,
   hasPeriodPrices: false,
   energy_price_p1: "",
   energy_price_p2: "",

@@ -15,8 +15,8 @@ import { matchesSearch } from "@/lib/search";
 import { TariffRow } from "./tariff-row";
 
 type TariffPickerProps = {
-  kind: Schemas["Tariff"]["kind"];
-  onSelect: (tariff: Schemas["Tariff"]) => void;
+  kind: Schemas["TariffSummary"]["kind"];
+  onSelect: (tariff: Schemas["TariffSummary"]) => void;
   onClose: () => void;
 };
 

@@ -5,7 +5,7 @@ import { ListItem } from "@/components/ui/list-item";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 
-type TariffRowProps = { tariff: Schemas["Tariff"] };
+type TariffRowProps = { tariff: Schemas["TariffSummary"] };
 
 export function TariffRow({ tariff }: TariffRowProps) {
   const { t } = useTranslation();

@@ -1,1 +1,0 @@
-ENVIRONMENT_DEFAULTS: dict[str, str] = {}

@@ -1,5 +1,0 @@
-import type { MetersServices } from "@/lib/wiring/meters";
-
-export function createMetersServices(_apiUrl: string): MetersServices {
-  return {};
-}

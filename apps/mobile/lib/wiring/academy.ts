@@ -1,3 +1,0 @@
-import type { PdfPrinter } from "@/lib/service-types/pdf-printer";
-
-export type AcademyServices = { pdfPrinter: PdfPrinter };

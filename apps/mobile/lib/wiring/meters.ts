@@ -1,1 +1,0 @@
-export type MetersServices = Record<never, never>;

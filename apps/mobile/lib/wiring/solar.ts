@@ -1,1 +1,0 @@
-export type SolarServices = Record<never, never>;
