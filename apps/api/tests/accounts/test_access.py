@@ -3,8 +3,8 @@
 from uuid import UUID
 
 import pytest
-import yaml
-from django.conf import settings
+
+from tests.operations import OPERATIONS
 
 PUBLIC_OPERATIONS = {
     "GET /auth/providers",
@@ -18,12 +18,6 @@ PUBLIC_OPERATIONS = {
     "POST /auth/sign-out",
     "POST /auth/social-sessions",
     "POST /auth/two-factor-sessions",
-}
-SCHEMA = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())
-OPERATIONS = {
-    f"{method.upper()} {path}": operation
-    for path, operations in SCHEMA["paths"].items()
-    for method, operation in operations.items()
 }
 
 
