@@ -43,8 +43,9 @@ COLUMN_NAMES = [
 def summarize_tariff(tariff: Tariff) -> TariffSummary:
     supplier = tariff.supplier
     values = {name: getattr(tariff, name) for name in COLUMN_NAMES}
+    values["gas_toll_band"] = tariff.gas_toll_band or None
     return TariffSummary(
-        **values | {"gas_toll_band": tariff.gas_toll_band or None},
+        **values,
         supplier=supplier.name if supplier else None,
         logo_url=get_logo_url(supplier.logo.name) if supplier else None,
     )
