@@ -73,7 +73,8 @@ class UnpricedOffer:
     reason: Literal["market_prices_missing"]
 
 
-@dataclass(frozen=True)
+# Treated as immutable. `frozen=True` makes ranking a large catalogue slow.
+@dataclass
 class RankedOffer:
     """Only an hourly-priced offer has `recent_*`: the market level of the last 90 days."""
 

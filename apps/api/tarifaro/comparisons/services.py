@@ -1,6 +1,10 @@
+import orjson
+from django.db.models import JSONField, Value
+from django.db.models.functions import Cast
+
 from tarifaro.comparisons.models import Comparison
 from tarifaro.comparisons.ranking import compare_offers
-from tarifaro.comparisons.results import ComparisonResult
+from tarifaro.comparisons.results import ComparisonResult, RankedOffer
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
 
@@ -19,14 +23,7 @@ def run_comparison(supply: Supply, prices: PriceSnapshot) -> ComparisonResult:
         "best_saving_eur": result.best_saving_eur,
         "last_month": result.last_month and result.last_month.month,
         "last_month_eur": result.last_month and result.last_month.total_eur,
-        "results": [
-            {
-                "tariff_id": str(offer.tariff_id),
-                "annual_eur": offer.annual_eur,
-                "saving_eur": offer.saving_eur,
-            }
-            for offer in result.results
-        ],
+        "results": encode_results(result.results),
     }
     Comparison.objects.bulk_create(
         [Comparison(supply_id=supply.id, **values)],
@@ -35,3 +32,16 @@ def run_comparison(supply: Supply, prices: PriceSnapshot) -> ComparisonResult:
         update_fields=list(values),
     )
     return result
+
+
+def encode_results(offers: list[RankedOffer]) -> Cast:
+    """Encode with orjson, which is several times faster than JSONField's encoder."""
+    rows = [
+        {
+            "tariff_id": offer.tariff_id,
+            "annual_eur": offer.annual_eur,
+            "saving_eur": offer.saving_eur,
+        }
+        for offer in offers
+    ]
+    return Cast(Value(orjson.dumps(rows).decode()), JSONField())

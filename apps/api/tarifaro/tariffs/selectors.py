@@ -2,9 +2,9 @@ from dataclasses import dataclass, field, fields
 from datetime import date, datetime
 from uuid import UUID
 
-from django.db import models
-from django.db.models import F, Max, Q, QuerySet
-from django.db.models.functions import Cast, Lower
+import orjson
+from django.db.models import Aggregate, Max, Q, QuerySet, TextField
+from django.db.models.functions import Lower
 
 from tarifaro.pricing.offers import Offer
 from tarifaro.tariffs.models import MarketPrice, Promotion, RegulatedRate, Tariff
@@ -46,21 +46,18 @@ def list_promotions(today: date) -> QuerySet[Promotion]:
     return Promotion.objects.filter(valid_to__gte=today).order_by("valid_to", "id")
 
 
+class JsonRows(Aggregate):
+    """Aggregates rows into the text of a JSON array of arrays."""
+
+    template = "coalesce(json_agg(json_build_array(%(expressions)s)), '[]')::text"
+    output_field = TextField()
+
+
 def load_offers(tariffs: QuerySet[Tariff]) -> list[TariffOffer]:
     """Read rows as floats, unordered. Model instances would cost more than pricing them."""
-    columns = (select_column(offer_field.name) for offer_field in fields(TariffOffer))
-    return [
-        TariffOffer(*values, id=tariff_id)
-        for *values, tariff_id in tariffs.order_by().values_list(*columns)
-    ]
-
-
-def select_column(name: str) -> F | Cast:
-    if name.startswith("supplier_"):
-        return F(name.replace("supplier_", "supplier__"))
-    if isinstance(Tariff._meta.get_field(name), models.DecimalField):
-        return Cast(name, models.FloatField())
-    return F(name)
+    columns = (column.name.replace("supplier_", "supplier__") for column in fields(TariffOffer))
+    rows = orjson.loads(tariffs.aggregate(rows=JsonRows(*columns))["rows"])
+    return [TariffOffer(*values, id=UUID(tariff_id)) for *values, tariff_id in rows]
 
 
 def get_logo_url(logo_name: str | None) -> str | None:
