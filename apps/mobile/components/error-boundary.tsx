@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { EmptyState } from "@/components/empty-state";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { i18n } from "@/lib/i18n";
 
 type ErrorBoundaryProps = { onReset: () => void; children: ReactNode };

@@ -42,3 +42,16 @@ export function createAmountSchema(t: TFunction): z.ZodString {
       t("common.amountRequired"),
     );
 }
+
+export function parseOptionalAmount(text: string): number | null {
+  return text.trim() === "" ? null : parseAmount(text);
+}
+
+export function createOptionalAmountSchema(t: TFunction): z.ZodString {
+  return z
+    .string()
+    .refine(
+      text => !Number.isNaN(parseOptionalAmount(text)),
+      t("common.amountRequired"),
+    );
+}

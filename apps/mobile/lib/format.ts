@@ -134,3 +134,7 @@ const formatters: Record<Language, Formatter> = {
 export function useFormatter(): Formatter {
   return formatters[useLanguage()];
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

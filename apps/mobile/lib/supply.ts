@@ -4,6 +4,10 @@ import { createContext, use } from "react";
 import type { Schemas } from "@/lib/api/types";
 import { useApi } from "@/lib/runtime";
 
+export type MissingData = NonNullable<
+  Schemas["ComparisonResult"]["missing_data"]
+>;
+
 export const SupplyContext = createContext<Schemas["Supply"] | null>(null);
 
 /** Returns the supply whose tabs are open. */

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ThresholdLink } from "@/components/alerts/threshold-link";
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { ListContent } from "@/components/screen/list-content";
 import { Screen } from "@/components/screen/screen";
-import { Text } from "@/components/ui/text";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Footnote } from "@/components/ui/footnote";
 import { useOpenAlert } from "@/lib/alerts/use-open-alert";
 import { useApi } from "@/lib/runtime";
 
@@ -48,9 +48,9 @@ export function AlertsScreen() {
             }
             ListFooterComponent={
               alerts.length > 0 ? (
-                <Text variant="caption" className="px-4 pt-3 text-center">
-                  {t("alerts.footnote")}
-                </Text>
+                <View className="pt-3">
+                  <Footnote>{t("alerts.footnote")}</Footnote>
+                </View>
               ) : null
             }
           />

@@ -51,7 +51,7 @@ export function BillReviewScreen({
         <BillForm
           source={draft}
           isGas={draft.kind === "gas"}
-          submitLabel={t("billImport.review.continue")}
+          submitLabel={t("common.continue")}
           onSave={bill =>
             navigation.navigate("AddSupplyFromBill", { draft, bill })
           }

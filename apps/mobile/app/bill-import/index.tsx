@@ -4,7 +4,7 @@ import type { ScreenProps } from "@/app/navigation/routes";
 import { BillSources } from "@/components/bills/bill-sources";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
-import { Text } from "@/components/ui/text";
+import { Footnote } from "@/components/ui/footnote";
 
 import { SupplyBillSources } from "./_/supply-bill-sources";
 
@@ -15,9 +15,7 @@ export function BillImportScreen({ route }: ScreenProps<"BillImport">) {
     <Screen title={t("bills.add")}>
       <ScrollContent>
         {supplyId ? <SupplyBillSources supplyId={supplyId} /> : <BillSources />}
-        <Text variant="caption" className="text-center">
-          {t("billImport.sources.privacy")}
-        </Text>
+        <Footnote>{t("billImport.sources.privacy")}</Footnote>
       </ScrollContent>
     </Screen>
   );

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import { UploadOptions } from "@/components/bills/upload-options";
-import { EmptyState } from "@/components/empty-state";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SectionHeading } from "@/components/ui/section-heading";
 import type { Schemas } from "@/lib/api/types";
 import { useServices } from "@/lib/runtime";
 
@@ -52,14 +52,12 @@ export function BillScanScreen({ navigation, route }: ScreenProps<"BillScan">) {
           >
             <Button
               variant="outline"
-              label={t("billImport.cameraDenied.openSettings")}
+              label={t("common.openSettings")}
               onPress={openSettings}
             />
           </EmptyState>
         )}
-        <Text variant="strong" role="heading">
-          {t("billImport.scan.alternatives")}
-        </Text>
+        <SectionHeading title={t("billImport.scan.alternatives")} />
         <UploadOptions supplyId={supplyId} onDraft={openDraft} />
       </ScrollContent>
     </Screen>

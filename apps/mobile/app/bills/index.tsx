@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AddBillButton } from "@/components/bills/add-bill-button";
 import { BillTotalCard } from "@/components/bills/bill-total-card";
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { ListContent } from "@/components/screen/list-content";
-import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { useBillsQuery } from "@/lib/bills";
 import { useSupply } from "@/lib/supply";
 
@@ -14,17 +13,9 @@ import { BillCard } from "./_/bill-card";
 
 export function BillsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const supply = useSupply();
   const billsQuery = useBillsQuery(supply.id);
-  const addButton = (
-    <Button
-      needsServer
-      icon="add"
-      label={t("bills.add")}
-      onPress={() => navigation.navigate("BillImport", { supplyId: supply.id })}
-    />
-  );
+  const addButton = <AddBillButton supplyId={supply.id} isPrimary />;
   return (
     <QueryState query={billsQuery}>
       {bills => (

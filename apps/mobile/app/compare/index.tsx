@@ -1,9 +1,9 @@
+import { MissingDataPrompt } from "@/components/offers/missing-data-prompt";
 import { QueryState } from "@/components/query-state";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { useApi } from "@/lib/runtime";
 import { useSupply } from "@/lib/supply";
 
-import { MissingDataPrompt } from "./_/missing-data-prompt";
 import { Ranking } from "./_/ranking";
 
 export function CompareScreen() {
@@ -17,7 +17,10 @@ export function CompareScreen() {
         comparison.missing_data === "consumption" ||
         comparison.missing_data === "annual_gas_kwh" ? (
           <ScrollContent isRefreshable>
-            <MissingDataPrompt missingData={comparison.missing_data} />
+            <MissingDataPrompt
+              supplyId={supply.id}
+              missingData={comparison.missing_data}
+            />
           </ScrollContent>
         ) : (
           <Ranking comparison={comparison} />

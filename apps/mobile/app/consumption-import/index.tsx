@@ -2,10 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
-import { EmptyState } from "@/components/empty-state";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { buildUpload } from "@/lib/api/upload";
 import { useApi, useServices } from "@/lib/runtime";
@@ -38,7 +38,7 @@ export function ConsumptionImportScreen({
           <>
             <ImportResult summary={upload.data} />
             <Button
-              label={t("consumptionImport.seeOffers")}
+              label={t("compare.seeOffers")}
               onPress={() =>
                 navigation.popTo("Supply", { supplyId, screen: "Compare" })
               }

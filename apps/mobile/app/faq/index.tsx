@@ -4,16 +4,18 @@ import { View } from "react-native";
 
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
+import { SearchField } from "@/components/ui/search-field";
 import { useLanguage } from "@/lib/i18n";
 import { useApi } from "@/lib/runtime";
 import { useDebouncedValue } from "@/lib/use-debounced-value";
 
 import { CategoryBrowser } from "./_/category-browser";
-import { SearchField } from "./_/search-field";
 import { SearchResults } from "./_/search-results";
 
 const SEARCH_DELAY_MS = 300;
 const MIN_SEARCH_LENGTH = 2;
+// A search without results becomes the subject of a ticket, which has this limit.
+const MAX_SEARCH_LENGTH = 120;
 
 export function FaqScreen() {
   const { t } = useTranslation();
@@ -26,7 +28,12 @@ export function FaqScreen() {
   return (
     <Screen title={t("support.faq.title")}>
       <View className="px-4 pb-3">
-        <SearchField value={text} onChange={setText} />
+        <SearchField
+          label={t("support.faq.searchLabel")}
+          maxLength={MAX_SEARCH_LENGTH}
+          value={text}
+          onChange={setText}
+        />
       </View>
       <QueryState query={faqQuery}>
         {entries =>

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
-import { EmptyState } from "@/components/empty-state";
 import { ImportFileButton } from "@/components/meter/import-file-button";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
+import { EmptyState } from "@/components/ui/empty-state";
 import type { Schemas } from "@/lib/api/types";
 import { useMeterQuery } from "@/lib/meter";
 

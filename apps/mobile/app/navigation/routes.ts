@@ -5,6 +5,7 @@ import type { Schemas } from "@/lib/api/types";
 import type { Bounds } from "@/lib/map/geometry";
 import type { StationFilter } from "@/lib/stations/filter";
 import type { FuelType, StationKey } from "@/lib/stations/station";
+import type { MissingData } from "@/lib/supply";
 
 export type MainTabParams = {
   Home: undefined;
@@ -27,7 +28,7 @@ export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
   Supply: { supplyId: string; screen?: keyof SupplyTabParams };
   AddSupply: undefined;
-  EditSupply: { supplyId: string; isTariffOnly?: boolean };
+  EditSupply: { supplyId: string; missingData?: MissingData };
   ConsumptionImport: { supplyId: string };
   Prices: undefined;
   SocialDiscount: undefined;

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
+import { SupplierLogo } from "@/components/offers/supplier-logo";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
-import { SupplierLogo } from "@/components/supplier-logo";
 import { Button } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { Footnote } from "@/components/ui/footnote";
 import { useFormatter } from "@/lib/format";
 import { openLink } from "@/lib/links";
 import { useApi } from "@/lib/runtime";
@@ -52,7 +52,7 @@ export function OfferScreen({ route }: ScreenProps<"Offer">) {
                 onPress={() => openLink(breakdown.url)}
               />
             )}
-            <Text variant="caption" className="text-center">
+            <Footnote>
               {t("offer.checkedOn", {
                 date: formatter.formatDate(breakdown.checked_on),
               })}
@@ -60,7 +60,7 @@ export function OfferScreen({ route }: ScreenProps<"Offer">) {
                 ` ${t("compare.ratesExpired", { date: formatter.formatDate(breakdown.rates_expired_on) })}`}
               {"\n"}
               {t("offer.noContact")}
-            </Text>
+            </Footnote>
           </ScrollContent>
         )}
       </QueryState>

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
+import { EmptyState } from "@/components/ui/empty-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { usePriceDaysQuery } from "@/lib/market-prices";
 

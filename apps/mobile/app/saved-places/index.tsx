@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { ListContent } from "@/components/screen/list-content";
 import { Screen } from "@/components/screen/screen";
 import { StationCard } from "@/components/stations/station-card";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { useApi } from "@/lib/runtime";
 import { REFRESH_OPTIONS } from "@/lib/stations/query-options";
 

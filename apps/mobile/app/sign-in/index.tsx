@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BrandMark } from "@/components/brand-mark";
+import { Footnote } from "@/components/ui/footnote";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/lib/theme/use-colors";
 
@@ -46,9 +47,7 @@ export function SignInScreen() {
         style={{ paddingBottom: insets.bottom + 32 }}
       >
         <SignInSteps />
-        <Text variant="caption" className="text-center">
-          {t("signIn.independence")}
-        </Text>
+        <Footnote>{t("signIn.independence")}</Footnote>
       </View>
     </KeyboardAwareScrollView>
   );

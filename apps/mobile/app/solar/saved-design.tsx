@@ -2,10 +2,10 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
-import { DeleteButton } from "@/components/delete-button";
 import { DiscardGuard } from "@/components/form/discard-guard";
 import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
+import { DeleteButton } from "@/components/ui/delete-button";
 import { useApi } from "@/lib/runtime";
 import { showToast } from "@/lib/toast";
 

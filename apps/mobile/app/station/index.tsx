@@ -6,7 +6,7 @@ import { Screen } from "@/components/screen/screen";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { DataTime } from "@/components/stations/data-time";
 import { SaveButton } from "@/components/stations/save-button";
-import { Text } from "@/components/ui/text";
+import { Footnote } from "@/components/ui/footnote";
 import { buildSavedPlace } from "@/lib/stations/saved-places";
 
 import { AddressCard } from "./_/address-card";
@@ -41,7 +41,7 @@ export function StationScreen({ route }: ScreenProps<"Station">) {
             />
             <AddressCard station={station} />
             <HoursSection openingHours={station.opening_hours} />
-            <Text variant="caption">{t(`map.${station.kind}.source`)}</Text>
+            <Footnote>{t(`map.${station.kind}.source`)}</Footnote>
           </ScrollContent>
         )}
       </QueryState>

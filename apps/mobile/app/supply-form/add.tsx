@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { BillSources } from "@/components/bills/bill-sources";
 import { Screen } from "@/components/screen/screen";
-import { Text } from "@/components/ui/text";
+import { SectionHeading } from "@/components/ui/section-heading";
 import { useApi } from "@/lib/runtime";
 
 import { EMPTY_VALUES } from "./_/form-values";
@@ -26,9 +26,7 @@ export function AddSupplyScreen({ navigation }: ScreenProps<"AddSupply">) {
         }
       >
         <BillSources />
-        <Text variant="heading" role="heading" className="pt-2">
-          {t("supply.form.manual")}
-        </Text>
+        <SectionHeading title={t("supply.form.manual")} />
         <KindField />
         <SupplySections isNew />
       </SupplyForm>

@@ -21,7 +21,7 @@ export function EditSupplyScreen({
 }: ScreenProps<"EditSupply">) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { supplyId, isTariffOnly } = route.params;
+  const { supplyId, missingData } = route.params;
   const supplyQuery = useSupplyQuery(supplyId);
   const updateSupply = useApi().useMutation("patch", "/supplies/{supply_id}", {
     onSuccess: () => {
@@ -33,7 +33,7 @@ export function EditSupplyScreen({
     <Screen
       title={t("supply.edit")}
       action={
-        !isTariffOnly && (
+        !missingData && (
           <DeleteSupplyButton
             supplyId={supplyId}
             onDeleted={() => navigation.popToTop()}
@@ -52,7 +52,11 @@ export function EditSupplyScreen({
               })
             }
           >
-            {isTariffOnly ? <TariffSection /> : <SupplySections />}
+            {missingData && missingData !== "annual_gas_kwh" ? (
+              <TariffSection />
+            ) : (
+              <SupplySections />
+            )}
           </SupplyForm>
         )}
       </QueryState>

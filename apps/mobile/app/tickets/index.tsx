@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import type { ScreenProps } from "@/app/navigation/routes";
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { ListContent } from "@/components/screen/list-content";
 import { Screen } from "@/components/screen/screen";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { useApi } from "@/lib/runtime";
 

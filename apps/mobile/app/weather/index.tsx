@@ -9,8 +9,8 @@ import {
 import { QueryState } from "@/components/query-state";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Card } from "@/components/ui/card";
+import { Footnote } from "@/components/ui/footnote";
 import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/lib/format";
 import { useApi } from "@/lib/runtime";
 import { useSupply } from "@/lib/supply";
@@ -56,7 +56,7 @@ export function WeatherScreen() {
               )}
             </Card>
             {report.station && (
-              <Text variant="caption" className="text-center">
+              <Footnote>
                 {t("weather.source", {
                   name: report.station.name,
                   distance: formatter.formatQuantity(
@@ -64,7 +64,7 @@ export function WeatherScreen() {
                     "km",
                   ),
                 })}
-              </Text>
+              </Footnote>
             )}
           </>
         )}

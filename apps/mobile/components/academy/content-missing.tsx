@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { ScrollContent } from "@/components/screen/scroll-content";
+import { EmptyState } from "@/components/ui/empty-state";
 
 /** Replaces content that the administrator removed while it was open. */
 export function ContentMissing() {

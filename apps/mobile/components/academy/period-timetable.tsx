@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { Legend } from "@/components/charts/legend";
 import { Text } from "@/components/ui/text";
+import { PERIODS } from "@/lib/periods";
 import { useColors } from "@/lib/theme/use-colors";
 
-const PERIODS = ["p1", "p2", "p3"] as const;
 // A mainland working day of the 2.0TD access tariff (Circular CNMC 3/2020).
 const SPANS = [
   { period: "p3", start: 0, end: 8 },
@@ -23,13 +23,13 @@ export function PeriodTimetable({ caption }: PeriodTimetableProps) {
   const colors = useColors();
   const summary = SPANS.map(
     ({ period, start, end }) =>
-      `${t(`academy.periods.${period}`)} ${t("common.hourRange", { start, end })}`,
+      `${t(`common.periods.${period}`)} ${t("common.hourRange", { start, end })}`,
   ).join(", ");
   return (
     <View className="gap-2 rounded-xl bg-background p-3">
       <Legend
         items={PERIODS.map(period => ({
-          label: t(`academy.periods.${period}`),
+          label: t(`common.periods.${period}`),
           color: `period-${period}`,
         }))}
       />

@@ -3,22 +3,20 @@ import { useState } from "react";
 import { View } from "react-native";
 import { G, Rect } from "react-native-svg";
 
-import { Text } from "@/components/ui/text";
 import type { ColorToken } from "@/lib/theme/colors";
 import { useColors } from "@/lib/theme/use-colors";
 
-import { AxisLabel } from "./axis-label";
+import { ChartCaption } from "./chart-caption";
 import { ChartFrame, type ChartPoint } from "./chart-frame";
+import type { ChartColumn } from "./column-labels";
+import { ColumnLabels } from "./column-labels";
+import { BAR_FILL_RATIO, findColumnIndex, MAX_BAR_WIDTH } from "./shapes";
 import { TICK_COUNT, ValueAxis } from "./value-axis";
 
 const HEIGHT = 150;
 const MARGIN = { top: 8, bottom: 20, left: 44 };
-const FILL_RATIO = 0.76;
-const MAX_BAR_WIDTH = 32;
 
-export type BarGroup = {
-  key: string;
-  axisLabel?: string;
+export type BarGroup = ChartColumn & {
   /** Shown when the group is touched. */
   description: string;
   bars: { value: number; color: ColorToken }[];
@@ -41,17 +39,14 @@ export function BarChart({ groups, summary, formatTick }: BarChartProps) {
   ).nice(TICK_COUNT);
 
   function selectGroup({ x, width }: ChartPoint): void {
-    const group =
-      groups[
-        Math.floor(((x - MARGIN.left) / (width - MARGIN.left)) * groups.length)
-      ];
+    const group = groups[findColumnIndex(x, MARGIN.left, width, groups.length)];
     setSelectedKey(group === selectedGroup ? undefined : group?.key);
   }
 
   function renderGroup(group: BarGroup, index: number, groupWidth: number) {
     const center = MARGIN.left + (index + 0.5) * groupWidth;
     const barWidth = Math.min(
-      (groupWidth * FILL_RATIO) / group.bars.length,
+      (groupWidth * BAR_FILL_RATIO) / group.bars.length,
       MAX_BAR_WIDTH,
     );
     return (
@@ -70,14 +65,6 @@ export function BarChart({ groups, summary, formatTick }: BarChartProps) {
             fill={colors[bar.color]}
           />
         ))}
-        {group.axisLabel && (
-          <AxisLabel
-            x={center}
-            y={HEIGHT - 4}
-            anchor="middle"
-            text={group.axisLabel}
-          />
-        )}
       </G>
     );
   }
@@ -96,12 +83,19 @@ export function BarChart({ groups, summary, formatTick }: BarChartProps) {
             {groups.map((group, index) =>
               renderGroup(group, index, (width - MARGIN.left) / groups.length),
             )}
+            <ColumnLabels
+              columns={groups}
+              left={MARGIN.left}
+              right={width}
+              y={HEIGHT - 4}
+            />
           </>
         )}
       </ChartFrame>
-      <Text variant={selectedGroup ? "label" : "caption"} aria-live="polite">
-        {selectedGroup?.description ?? summary}
-      </Text>
+      <ChartCaption
+        selection={selectedGroup?.description}
+        placeholder={summary}
+      />
     </View>
   );
 }

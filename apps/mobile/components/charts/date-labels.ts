@@ -3,6 +3,7 @@ import type { Formatter } from "@/lib/format";
 export const MAX_DAYS_IN_MONTH = 31;
 const DAYS_PER_WEEK = 7;
 const DATE_LABEL_COUNT = 4;
+const HOUR_LABEL_STEP = 6;
 
 /** Labels each week of a calendar month with its day, or a few days of any range with their date. */
 export function labelDay(
@@ -19,4 +20,8 @@ export function labelDay(
   return index % step === 0
     ? formatter.formatDate(isoDate, "dayMonth")
     : undefined;
+}
+
+export function labelHour(clockHour: number): string | undefined {
+  return clockHour % HOUR_LABEL_STEP === 0 ? `${clockHour}h` : undefined;
 }

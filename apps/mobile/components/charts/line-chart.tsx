@@ -3,11 +3,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Line } from "react-native-svg";
 
-import { Text } from "@/components/ui/text";
 import type { ColorToken } from "@/lib/theme/colors";
 import { useColors } from "@/lib/theme/use-colors";
 
 import { AxisLabel } from "./axis-label";
+import { ChartCaption } from "./chart-caption";
 import { ChartFrame } from "./chart-frame";
 import { LinePath, type LinePoint } from "./line-path";
 import { TICK_COUNT, ValueAxis } from "./value-axis";
@@ -15,7 +15,7 @@ import { TICK_COUNT, ValueAxis } from "./value-axis";
 const HEIGHT = 150;
 const MARGIN = { top: 8, right: 12, bottom: 20, left: 44 };
 
-export type LineSeries = {
+type LineSeries = {
   color: ColorToken;
   isFilled?: boolean;
   /** In data units, by ascending `x`. A null `y` leaves a gap. */
@@ -102,12 +102,12 @@ export function LineChart({
       >
         {renderPlot}
       </ChartFrame>
-      <Text
-        variant={selectedX === undefined ? "caption" : "label"}
-        aria-live="polite"
-      >
-        {selectedX === undefined ? summary : describePosition(selectedX)}
-      </Text>
+      <ChartCaption
+        selection={
+          selectedX === undefined ? undefined : describePosition(selectedX)
+        }
+        placeholder={summary}
+      />
     </View>
   );
 }

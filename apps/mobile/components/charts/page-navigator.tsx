@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { addDays } from "@/lib/dates";
-import { type Formatter, useFormatter } from "@/lib/format";
+import { capitalizeText, type Formatter, useFormatter } from "@/lib/format";
 
 type PageNavigatorProps = {
   page: Schemas["ChartPage"];
@@ -21,16 +21,16 @@ export function PageNavigator({ page, onChange }: PageNavigatorProps) {
     <View className="-mx-2 -my-2 flex-row items-center">
       <IconButton
         icon="chevron-back"
-        label={t("consumption.previous")}
+        label={t("common.chart.previous")}
         disabled={!previousDate}
         onPress={() => previousDate && onChange(previousDate)}
       />
       <Text variant="strong" role="heading" className="flex-1 text-center">
-        {title.charAt(0).toUpperCase() + title.slice(1)}
+        {capitalizeText(title)}
       </Text>
       <IconButton
         icon="chevron-forward"
-        label={t("consumption.next")}
+        label={t("common.chart.next")}
         disabled={!nextDate}
         onPress={() => nextDate && onChange(nextDate)}
       />

@@ -37,7 +37,7 @@ function QualityItem({ quality }: QualityItemProps) {
           />
         </Svg>
       </View>
-      <Text variant="caption">{t(`consumption.quality.${quality}`)}</Text>
+      <Text variant="caption">{t(`common.chart.quality.${quality}`)}</Text>
     </View>
   );
 }

@@ -1,5 +1,8 @@
 /** Many shapes of one style share one Path, because each SVG element is a native view. */
 
+export const BAR_FILL_RATIO = 0.76;
+export const MAX_BAR_WIDTH = 32;
+
 export type Box = { x: number; y: number; width: number; height: number };
 
 export function traceBoxes(boxes: Box[]): string {

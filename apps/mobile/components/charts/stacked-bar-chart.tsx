@@ -10,13 +10,17 @@ import { AxisLabel } from "./axis-label";
 import { ChartFrame } from "./chart-frame";
 import { type ChartColumn, ColumnLabels } from "./column-labels";
 import { QualityMarks } from "./quality-marks";
-import { type Box, findColumnIndex, traceBoxes } from "./shapes";
+import {
+  BAR_FILL_RATIO,
+  type Box,
+  findColumnIndex,
+  MAX_BAR_WIDTH,
+  traceBoxes,
+} from "./shapes";
 import { TICK_COUNT, ValueAxis } from "./value-axis";
 
 const HEIGHT = 164;
 const PLOT = { top: 24, bottom: HEIGHT - 20, left: 34 };
-const FILL_RATIO = 0.76;
-const MAX_BAR_WIDTH = 32;
 
 type Segment = { value: number; color: ColorToken };
 
@@ -64,7 +68,7 @@ export function StackedBarChart({
     const right = width - rightMargin;
     const columnWidth = (right - PLOT.left) / columns.length;
     const barWidth = Math.min(
-      Math.max(columnWidth * FILL_RATIO, 1),
+      Math.max(columnWidth * BAR_FILL_RATIO, 1),
       MAX_BAR_WIDTH,
     );
     const buildBox = (index: number, start: number, end: number): Box => ({

@@ -17,10 +17,10 @@ export function ViewSelector<View extends "month" | "year" | "bill">({
   onChange,
 }: ViewSelectorProps<View>) {
   const { t } = useTranslation();
-  const labels = t("consumption.views", { returnObjects: true });
+  const labels = t("common.chart.views", { returnObjects: true });
   return (
     <SegmentedControl
-      label={t("consumption.view")}
+      label={t("common.chart.view")}
       options={views.map(view => ({ value: view, label: labels[view] }))}
       value={selection.view}
       onChange={view => onChange({ view })}

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Legend, type LegendItem } from "@/components/charts/legend";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-
-import { EXPORT_COLOR, PERIODS } from "./periods";
+import { EXPORT_COLOR, PERIODS } from "@/lib/periods";
 
 type PeriodLegendProps = { total: Schemas["ConsumptionTotal"] };
 
@@ -15,7 +14,7 @@ export function PeriodLegend({ total }: PeriodLegendProps) {
     const share = (total.period_kwh[index] ?? 0) / (total.import_kwh || 1);
     const percent = formatter.formatPercent(Math.round(100 * share));
     return {
-      label: `${t(`consumption.periods.${period}`)} ${percent}`,
+      label: `${t(`common.periods.${period}`)} ${percent}`,
       color: `period-${period}`,
     };
   });

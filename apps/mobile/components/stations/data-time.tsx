@@ -35,7 +35,7 @@ export function DataTime({ kind, publishedAt, fetchedAt }: DataTimeProps) {
           time: formatter.formatDateTime(publishedAt),
         })}
       </Text>
-      {isStale && <Badge tone="warning" label={t("map.stale")} />}
+      {isStale && <Badge tone="warning" label={t("common.stale")} />}
     </View>
   );
 }

@@ -32,7 +32,7 @@ const CONTENT_COLORS = {
   destructive: "destructive",
 } satisfies Record<string, ColorToken>;
 
-type ButtonProps = {
+export type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;

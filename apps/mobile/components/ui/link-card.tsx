@@ -1,5 +1,6 @@
 import { Card } from "./card";
-import { Icon, type IconName } from "./icon";
+import { Chevron } from "./chevron";
+import type { IconName } from "./icon";
 import { IconDisc } from "./icon-disc";
 import { ListItem } from "./list-item";
 
@@ -17,7 +18,7 @@ export function LinkCard({ icon, title, description, onPress }: LinkCardProps) {
         leading={<IconDisc name={icon} />}
         title={title}
         description={description}
-        trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+        trailing={<Chevron />}
       />
     </Card>
   );

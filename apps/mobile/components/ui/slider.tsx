@@ -49,7 +49,7 @@ export function Slider({
       <View className="-mx-2 flex-row items-center">
         <IconButton
           icon="remove-circle-outline"
-          label={t("power.slider.decrease", { label })}
+          label={t("common.slider.decrease", { label })}
           disabled={value <= minimum}
           onPress={() => snapToStep(value - step)}
         />
@@ -69,7 +69,7 @@ export function Slider({
         />
         <IconButton
           icon="add-circle-outline"
-          label={t("power.slider.increase", { label })}
+          label={t("common.slider.increase", { label })}
           disabled={value >= maximum}
           onPress={() => snapToStep(value + step)}
         />

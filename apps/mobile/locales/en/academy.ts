@@ -7,7 +7,6 @@ export const academy = {
   suggestion: "A course to start today",
   readingTime: "{{minutes}}\u00a0min read",
   apply: "Put it into practice",
-  periods: { p1: "Peak", p2: "Mid-peak", p3: "Off-peak" },
   missing: {
     title: "No longer available",
     message: "Go back to see the current guides and courses.",

@@ -22,7 +22,6 @@ export const alerts = {
     message:
       "Your alerts will still appear here, but you'll only see them when you open the app.",
     request: "Turn on notifications",
-    openSettings: "Open phone settings",
   },
   threshold: {
     title: "When to alert you",

@@ -28,7 +28,6 @@ export const billImport = {
     title: "We can't use the camera",
     message:
       "Allow the camera in your phone's settings, or upload a PDF or a photo that you already have.",
-    openSettings: "Open settings",
   },
   reading: {
     title: "Reading your bill…",
@@ -38,7 +37,6 @@ export const billImport = {
   },
   review: {
     title: "Check your bill",
-    continue: "Continue",
     save: "Save bill",
     replace: "Replace the saved bill",
     otherSupply:

@@ -1,6 +1,6 @@
 export const compare = {
   tab: "Compare",
-
+  seeOffers: "See offers",
   recentLevel:
     "If the market stays as in the last 90 days, it would cost {{amount}} a year.",
   gasBasis: "{{consumption}} a year · consumption band {{band}}",
@@ -24,8 +24,6 @@ export const compare = {
   partlyEstimatedHint: "We estimate another {{hours}} hours from your bills.",
   penalty:
     "You have an exit penalty until {{date}}. Switching earlier may cost you a fee, which we don't take off the saving.",
-  addBill: "Scan or upload a bill",
-  linkMeter: "Connect my meter",
   partialData: "Partial data",
   partialDataHint:
     "We work out the year from {{days}} days. Twelve months give a more reliable result.",
@@ -35,7 +33,6 @@ export const compare = {
   powerBasis: "We use your current contracted power for the whole period.",
   ratesExpired:
     "One regulated value is the last we know of, in force until {{date}}.",
-  importMore: "Import more consumption",
   filterLabel: "Offer type",
   filters: {
     advanced: "Special hours",
@@ -108,7 +105,6 @@ export const compare = {
       title: "We need your consumption to compare",
       message:
         "We need a bill, or a file with at least 30 days of hourly consumption.",
-      action: "Import a file",
     },
     current_tariff: {
       title: "Tell us your tariff to see the saving",
@@ -125,7 +121,6 @@ export const compare = {
       title: "We need your surplus readings",
       message:
         "These costs leave out what you export to the grid, so we can't work out your saving yet.",
-      action: "Import a file with surplus",
     },
   },
   errors: {

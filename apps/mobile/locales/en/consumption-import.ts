@@ -10,7 +10,6 @@ export const consumptionImport = {
   done_other: "{{hours}} hours imported",
   imported: "Consumption",
   exported: "Surplus",
-  seeOffers: "See offers",
   guide: {
     title: "How to get it",
     steps: [
@@ -18,7 +17,6 @@ export const consumptionImport = {
       "Open your consumption and choose the last 12 months, by hour.",
       "Download the file and upload it here unchanged.",
     ],
-    openDatadis: "Open Datadis",
   },
   errors: {
     monthly_summary:

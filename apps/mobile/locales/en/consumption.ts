@@ -1,27 +1,10 @@
 export const consumption = {
   tab: "Usage",
-  view: "Period",
-  views: {
-    month: "Month",
-    year: "Year",
-    bill: "By bill",
-  },
-  previous: "Previous period",
-  next: "Next period",
   energy: "Consumption",
   cost: "Cost",
   billedEnergy: "Billed consumption",
   billedCost: "Bill total",
-  periods: {
-    p1: "Peak",
-    p2: "Mid-peak",
-    p3: "Off-peak",
-  },
   exported: "Exported {{energy}}",
-  quality: {
-    estimated: "Estimated",
-    missing: "No data",
-  },
   barSummary: {
     day: "Consumption of each day: {{energy}} in total.",
     month: "Consumption of each month: {{energy}} in total.",
@@ -58,11 +41,7 @@ export const consumption = {
     message:
       "With your meter's readings you will see on which days and at which hours you use the most, and what it costs.",
   },
-  noBills: {
-    title: "You have no bills yet",
-    message: "Add one to see the consumption of its period day by day.",
-  },
-  addBill: "Add a bill",
+  noBills: "Add one to see the consumption of its period day by day.",
   day: {
     title: "The day's consumption",
     summary: "{{energy}} in the day",

@@ -70,7 +70,6 @@ export const map = {
   },
   cheapest: "Cheapest",
   unknownPowerShort: "?\u00a0kW",
-  stale: "Stale",
   lastResults: "Last results",
   truncated:
     "The list shows the first {{number}} results. Zoom in to see the rest.",

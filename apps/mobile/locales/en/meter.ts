@@ -15,6 +15,7 @@ export const meter = {
   connect: "Connect my meter",
   seeLink: "See the meter connection",
   importFile: "Import a file",
+  openDatadis: "Open Datadis",
   benefit: "Get your consumption every day without lifting a finger.",
   lastSync: "Last sync",
   progress:
@@ -36,7 +37,6 @@ export const meter = {
     label: "Holder's DNI or NIE",
     hint: "That of the person named on the bill.",
   },
-  start: "Continue",
   authorizeAgain: "Authorise again",
   renewal:
     "It ends on {{date}}. We will give you a new date for Datadis; syncing pauses until you enter it.",
@@ -56,7 +56,6 @@ export const meter = {
       "Under your supplies, open the authorised users and authorise a new one.",
       "Enter the NIF and the end date above, and tick the supply {{cups}}.",
     ],
-    openDatadis: "Open Datadis",
     check: "I have authorised",
     expiry: "We check every hour until {{date}}, when the request expires.",
     lastCheck: "Last check: {{time}}.",
@@ -82,7 +81,6 @@ export const meter = {
     newestReading: "Newest reading",
     authorizedUntil: "Authorised until",
     notYet: "None yet",
-    seeOffers: "Compare tariffs",
     syncNow: "Sync now",
     syncLimit: "Datadis lets us read each month once a day.",
   },

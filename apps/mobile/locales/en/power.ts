@@ -1,9 +1,5 @@
 export const power = {
   tab: "Power",
-  slider: {
-    decrease: "Decrease: {{label}}",
-    increase: "Increase: {{label}}",
-  },
   contracted: "Contracted: {{power}}",
   recommended: "Recommended power",
   covering: "To cover your peaks too",

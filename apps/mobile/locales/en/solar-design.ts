@@ -96,8 +96,6 @@ export const solarDesign = {
         "Your hours are estimated from a bill, which overstates self-consumption and the saving. Use your meter's data before you decide.",
     },
   },
-  linkMeter: "Link my meter",
-  importFile: "Import a file",
   save: "Save design",
   saved: "Design saved.",
   savedTitle: "Your design",

@@ -8,7 +8,6 @@ export const solar = {
   battery: "Battery",
   grid: { import: "From grid", export: "To grid", idle: "Grid" },
   unknown: "no data",
-  stale: "Stale",
   age: {
     now: "Just now",
     minutes: "{{minutes}}\u00a0min ago",

@@ -5,7 +5,6 @@ export const support = {
     teaser: "Bills, tariffs, power and more",
     search: "Search the help",
     searchLabel: "Type your question",
-    clear: "Clear the search",
     category: "Topic",
     categories: {
       app: "The app",

@@ -7,7 +7,6 @@ export const academy = {
   suggestion: "Un curso para empezar hoy",
   readingTime: "{{minutes}}\u00a0min de lectura",
   apply: "Ponlo en práctica",
-  periods: { p1: "Punta", p2: "Llano", p3: "Valle" },
   missing: {
     title: "Ya no está disponible",
     message: "Vuelve atrás para ver las guías y los cursos actuales.",

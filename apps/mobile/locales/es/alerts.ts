@@ -22,7 +22,6 @@ export const alerts = {
     message:
       "Tus avisos seguirán apareciendo aquí, pero solo los verás al abrir la app.",
     request: "Activar notificaciones",
-    openSettings: "Abrir los ajustes del móvil",
   },
   threshold: {
     title: "Cuándo avisarte",

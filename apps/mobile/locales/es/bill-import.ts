@@ -29,7 +29,6 @@ export const billImport = {
     title: "No podemos usar la cámara",
     message:
       "Permite la cámara en los ajustes del móvil, o sube un PDF o una foto que ya tengas.",
-    openSettings: "Abrir ajustes",
   },
   reading: {
     title: "Leyendo tu factura…",
@@ -39,7 +38,6 @@ export const billImport = {
   },
   review: {
     title: "Revisa tu factura",
-    continue: "Continuar",
     save: "Guardar factura",
     replace: "Sustituir la factura guardada",
     otherSupply:

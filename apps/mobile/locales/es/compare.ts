@@ -1,6 +1,6 @@
 export const compare = {
   tab: "Comparar",
-
+  seeOffers: "Ver ofertas",
   recentLevel:
     "Si el mercado sigue como en los últimos 90 días, costaría {{amount}} al año.",
   gasBasis: "{{consumption}} al año · tramo de consumo {{band}}",
@@ -25,8 +25,6 @@ export const compare = {
   partlyEstimatedHint: "Otras {{hours}} horas las estimamos con tus facturas.",
   penalty:
     "Tienes permanencia hasta el {{date}}. Si cambias antes pueden cobrarte una penalización, que no restamos del ahorro.",
-  addBill: "Escanear o subir una factura",
-  linkMeter: "Conectar mi contador",
   partialData: "Datos parciales",
   partialDataHint:
     "Calculamos el año a partir de {{days}} días. Con 12 meses el resultado es más fiable.",
@@ -36,7 +34,6 @@ export const compare = {
   powerBasis: "Usamos tu potencia contratada actual en todo el periodo.",
   ratesExpired:
     "Algún valor regulado es el último que conocemos, vigente hasta el {{date}}.",
-  importMore: "Importar más consumo",
   filterLabel: "Tipo de oferta",
   filters: {
     advanced: "Horas especiales",
@@ -109,7 +106,6 @@ export const compare = {
       title: "Falta tu consumo para comparar",
       message:
         "Necesitamos una factura o un archivo con al menos 30 días de consumo por horas.",
-      action: "Importar un archivo",
     },
     current_tariff: {
       title: "Dinos tu tarifa para ver el ahorro",
@@ -126,7 +122,6 @@ export const compare = {
       title: "Faltan las lecturas de tus excedentes",
       message:
         "Estos costes no descuentan lo que viertes a la red, así que aún no podemos calcular tu ahorro.",
-      action: "Importar un archivo con excedentes",
     },
   },
   errors: {

@@ -10,7 +10,6 @@ export const consumptionImport = {
   done_other: "{{hours}} horas importadas",
   imported: "Consumo",
   exported: "Excedentes",
-  seeOffers: "Ver ofertas",
   guide: {
     title: "Cómo conseguirlo",
     steps: [
@@ -18,7 +17,6 @@ export const consumptionImport = {
       "Abre tus consumos y elige los últimos 12 meses, por horas.",
       "Descarga el archivo y súbelo aquí sin modificarlo.",
     ],
-    openDatadis: "Abrir Datadis",
   },
   errors: {
     monthly_summary:

@@ -1,27 +1,10 @@
 export const consumption = {
   tab: "Consumo",
-  view: "Periodo",
-  views: {
-    month: "Mes",
-    year: "Año",
-    bill: "Por factura",
-  },
-  previous: "Periodo anterior",
-  next: "Periodo siguiente",
   energy: "Consumo",
   cost: "Coste",
   billedEnergy: "Consumo facturado",
   billedCost: "Total de la factura",
-  periods: {
-    p1: "Punta",
-    p2: "Llano",
-    p3: "Valle",
-  },
   exported: "Excedentes {{energy}}",
-  quality: {
-    estimated: "Estimado",
-    missing: "Sin datos",
-  },
   barSummary: {
     day: "Consumo de cada día: {{energy}} en total.",
     month: "Consumo de cada mes: {{energy}} en total.",
@@ -60,11 +43,7 @@ export const consumption = {
     message:
       "Con las lecturas de tu contador verás en qué días y a qué horas gastas más, y cuánto te cuesta.",
   },
-  noBills: {
-    title: "Aún no tienes facturas",
-    message: "Añade una y verás el consumo de su periodo día a día.",
-  },
-  addBill: "Añadir una factura",
+  noBills: "Añade una y verás el consumo de su periodo día a día.",
   day: {
     title: "Consumo del día",
     summary: "{{energy}} en el día",

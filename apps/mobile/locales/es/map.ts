@@ -72,7 +72,6 @@ export const map = {
   },
   cheapest: "La más barata",
   unknownPowerShort: "?\u00a0kW",
-  stale: "Sin actualizar",
   lastResults: "Última consulta",
   truncated:
     "La lista muestra los {{number}} primeros resultados. Acerca el mapa para ver el resto.",

@@ -15,6 +15,7 @@ export const meter = {
   connect: "Conectar mi contador",
   seeLink: "Ver la conexión del contador",
   importFile: "Importar un archivo",
+  openDatadis: "Abrir Datadis",
   benefit: "Recibe tu consumo cada día sin hacer nada.",
   lastSync: "Última sincronización",
   progress:
@@ -36,7 +37,6 @@ export const meter = {
     label: "DNI o NIE del titular",
     hint: "El de la persona que figura en la factura.",
   },
-  start: "Continuar",
   authorizeAgain: "Autorizar de nuevo",
   renewal:
     "Termina el {{date}}. Te daremos una fecha nueva para Datadis; la sincronización se pausa hasta que la pongas.",
@@ -57,7 +57,6 @@ export const meter = {
       "En tus suministros, abre los usuarios autorizados y autoriza a uno nuevo.",
       "Escribe el NIF y la fecha de fin de arriba, y marca el suministro {{cups}}.",
     ],
-    openDatadis: "Abrir Datadis",
     check: "Ya he autorizado",
     expiry:
       "Lo comprobamos cada hora hasta el {{date}}, cuando caduca la solicitud.",
@@ -84,7 +83,6 @@ export const meter = {
     newestReading: "Última lectura",
     authorizedUntil: "Autorización válida hasta",
     notYet: "Todavía ninguna",
-    seeOffers: "Comparar tarifas",
     syncNow: "Sincronizar ahora",
     syncLimit: "Datadis nos deja leer cada mes una vez al día.",
   },

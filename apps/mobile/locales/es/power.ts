@@ -1,9 +1,5 @@
 export const power = {
   tab: "Potencia",
-  slider: {
-    decrease: "Bajar: {{label}}",
-    increase: "Subir: {{label}}",
-  },
   contracted: "Contratada: {{power}}",
   recommended: "Potencia recomendada",
   covering: "Para cubrir también tus picos",

@@ -98,8 +98,6 @@ export const solarDesign = {
         "Tus horas están estimadas a partir de una factura, y eso exagera el autoconsumo y el ahorro. Antes de decidir, usa los datos de tu contador.",
     },
   },
-  linkMeter: "Conectar mi contador",
-  importFile: "Importar un archivo",
   save: "Guardar simulación",
   saved: "Simulación guardada.",
   savedTitle: "Tu simulación",

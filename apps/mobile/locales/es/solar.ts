@@ -8,7 +8,6 @@ export const solar = {
   battery: "Batería",
   grid: { import: "De la red", export: "A la red", idle: "Red" },
   unknown: "sin dato",
-  stale: "Desactualizado",
   age: {
     now: "Ahora mismo",
     minutes: "Hace {{minutes}}\u00a0min",

@@ -5,7 +5,6 @@ export const support = {
     teaser: "Facturas, tarifas, potencia y más",
     search: "Buscar en la ayuda",
     searchLabel: "Escribe tu duda",
-    clear: "Borrar la búsqueda",
     category: "Tema",
     categories: {
       app: "La app",

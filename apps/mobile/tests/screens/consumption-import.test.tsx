@@ -15,7 +15,7 @@ async function importFile(response) {
     services: { filePicker },
   });
   await pressControl(/Casa/);
-  await pressControl("Importar más consumo");
+  await pressControl("Importar un archivo");
   await pressControl("Elegir archivo");
 }
 

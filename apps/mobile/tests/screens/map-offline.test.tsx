@@ -1,12 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/in-memory-api";
+import { unmountOncePersisted } from "@/tests/support/persisted-cache";
 import { pressControl } from "@/tests/support/render-app";
-import {
-  getMap,
-  renderMap,
-  unmountOncePersisted,
-} from "@/tests/support/render-map";
+import { getMap, renderMap } from "@/tests/support/render-map";
 import { buildArea, buildFuelStation } from "@/tests/support/station-factories";
 
 const respondUnavailable = () =>

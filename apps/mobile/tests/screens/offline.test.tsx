@@ -1,18 +1,12 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { QUERY_CACHE_KEY } from "@/lib/query-cache";
+import { unmountOncePersisted } from "@/tests/support/persisted-cache";
 import { pressControl, renderApp } from "@/tests/support/render-app";
 
 test("the last comparison opens under a banner after an offline restart", async () => {
   await renderApp();
   await pressControl(/Casa/);
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain(
-      "Tres Periodos",
-    ),
-  );
-  screen.unmount();
+  await unmountOncePersisted("Tres Periodos");
 
   await renderApp({ isOnline: false });
   await pressControl(/Casa/);

@@ -1,14 +1,13 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/in-memory-api";
-import { QUERY_CACHE_KEY } from "@/lib/query-cache";
 import {
   buildCourse,
   buildQuestions,
   buildQuizResult,
   PASSED_RESULT,
 } from "@/tests/support/academy-factories";
+import { unmountOncePersisted } from "@/tests/support/persisted-cache";
 import { fillField, pressControl, renderApp } from "@/tests/support/render-app";
 
 const ATTEMPT_ROUTE = "POST /courses/{course_id}/attempts";
@@ -95,10 +94,7 @@ test("an unfinished quiz resumes after a restart", async () => {
   await openCourse();
   await pressControl(/Test final/);
   await pressControl("Valle", "radio");
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain("quiz-draft"),
-  );
-  screen.unmount();
+  await unmountOncePersisted("quiz-draft");
 
   await openCourse();
   await pressControl(/Test final/);

@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/in-memory-api";
 import { buildSavedPlace } from "@/lib/stations/saved-places";
+import { unmountOncePersisted } from "@/tests/support/persisted-cache";
 import { pressControl } from "@/tests/support/render-app";
-import { renderMap, unmountOncePersisted } from "@/tests/support/render-map";
+import { renderMap } from "@/tests/support/render-map";
 import { buildCharger } from "@/tests/support/station-factories";
 
 const PLACE = buildSavedPlace(buildCharger());

@@ -1,9 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/dev/in-memory-api";
-import { QUERY_CACHE_KEY } from "@/lib/query-cache";
 import { TOKENS } from "@/tests/support/factories";
+import { readPersistedCache } from "@/tests/support/persisted-cache";
 import { pressControl, renderApp } from "@/tests/support/render-app";
 import { submitCode, submitEmail } from "@/tests/support/sign-in";
 
@@ -20,10 +19,6 @@ async function signOut() {
   await pressControl("Cerrar sesión");
   await pressControl("Sí, cerrar sesión");
   await screen.findByText("Entra o crea tu cuenta");
-}
-
-async function readCache() {
-  return (await AsyncStorage.getItem(QUERY_CACHE_KEY)) ?? "";
 }
 
 test("a correct code opens Home", async () => {
@@ -83,9 +78,13 @@ test("sign-out revokes the refresh token", async () => {
 
 test("sign-out clears the persisted cache", async () => {
   await renderApp({ routes: { "POST /auth/sign-out": null } });
-  await waitFor(async () => expect(await readCache()).toContain("Casa"));
+  await waitFor(async () =>
+    expect(await readPersistedCache()).toContain("Casa"),
+  );
 
   await signOut();
 
-  await waitFor(async () => expect(await readCache()).not.toContain("Casa"));
+  await waitFor(async () =>
+    expect(await readPersistedCache()).not.toContain("Casa"),
+  );
 });

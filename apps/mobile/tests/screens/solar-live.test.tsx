@@ -33,10 +33,10 @@ test("four gauges are filled, and turn stale after 15 minutes without data", asy
 
   advanceClock(14);
   await screen.findByText("Hace 14 min");
-  expect(screen.queryByText("Desactualizado")).toBeNull();
+  expect(screen.queryByText("Sin actualizar")).toBeNull();
   advanceClock(1);
 
-  expect(await screen.findAllByText("Desactualizado")).toHaveLength(4);
+  expect(await screen.findAllByText("Sin actualizar")).toHaveLength(4);
 });
 
 test("an absent battery is not shown as zero", async () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SupplierLogo } from "@/components/supplier-logo";
+import { SupplierLogo } from "@/components/offers/supplier-logo";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { Chevron } from "@/components/ui/chevron";
 import { ListItem } from "@/components/ui/list-item";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
@@ -43,7 +43,7 @@ export function AlertCard({ alert, onPress }: AlertCardProps) {
         }
         title={alert.tariff_name}
         description={alert.supplier}
-        trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+        trailing={<Chevron />}
       />
     </Card>
   );

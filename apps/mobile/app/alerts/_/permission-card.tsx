@@ -18,7 +18,7 @@ export function PermissionCard() {
       {permission === "blocked" ? (
         <Button
           variant="outline"
-          label={t("alerts.permission.openSettings")}
+          label={t("common.openSettings")}
           onPress={openSettings}
         />
       ) : (

@@ -5,12 +5,12 @@ import { View } from "react-native";
 import { TextField } from "@/components/form/text-field";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
+import { PERIODS } from "@/lib/periods";
 
 import { DateField } from "./date-field";
 import type { BillFormValues } from "./form-values";
 
 const TOTAL_FIELDS = ["total_eur", "energy_kwh"] as const;
-const PERIODS = ["p1", "p2", "p3"] as const;
 
 type BillFieldsProps = { control: Control<BillFormValues>; isGas: boolean };
 

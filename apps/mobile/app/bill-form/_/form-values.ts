@@ -16,7 +16,7 @@ function parseSignedAmount(text: string): number {
   return text.startsWith("-") ? -parseAmount(text.slice(1)) : parseAmount(text);
 }
 
-function parseOptionalAmount(text: string): number | null {
+function parseOptionalSignedAmount(text: string): number | null {
   return text === "" ? null : parseSignedAmount(text);
 }
 
@@ -77,9 +77,9 @@ export function buildBillBody(values: BillFormValues): BillBody {
     period_end: parseDateInput(values.period_end) ?? "",
     total_eur: parseSignedAmount(values.total_eur),
     energy_kwh: parseSignedAmount(values.energy_kwh),
-    energy_p1_kwh: parseOptionalAmount(values.energy_p1_kwh),
-    energy_p2_kwh: parseOptionalAmount(values.energy_p2_kwh),
-    energy_p3_kwh: parseOptionalAmount(values.energy_p3_kwh),
+    energy_p1_kwh: parseOptionalSignedAmount(values.energy_p1_kwh),
+    energy_p2_kwh: parseOptionalSignedAmount(values.energy_p2_kwh),
+    energy_p3_kwh: parseOptionalSignedAmount(values.energy_p3_kwh),
     contract_end: parseDateInput(values.contract_end),
     penalty_end: parseDateInput(values.penalty_end),
   };

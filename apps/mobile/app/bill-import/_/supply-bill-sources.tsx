@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { BillSources } from "@/components/bills/bill-sources";
 import { UploadOptions } from "@/components/bills/upload-options";
-import { EmptyState } from "@/components/empty-state";
+import { EmptyState } from "@/components/ui/empty-state";
 import { LinkCard } from "@/components/ui/link-card";
 import { useSupplyQuery } from "@/lib/supply";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { DeleteButton } from "@/components/delete-button";
+import { DeleteButton } from "@/components/ui/delete-button";
 import type { Schemas } from "@/lib/api/types";
 import { getBillDirectory } from "@/lib/bills";
 import { useApi, useServices } from "@/lib/runtime";

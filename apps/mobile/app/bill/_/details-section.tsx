@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { DetailRow } from "@/components/bills/detail-row";
+import { DetailRow } from "@/components/ui/detail-row";
 import { Section } from "@/components/ui/section";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";

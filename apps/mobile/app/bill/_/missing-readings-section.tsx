@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { LinkMeterButton } from "@/components/link-meter-button";
+import { LinkMeterButton } from "@/components/meter/link-meter-button";
 import { Section } from "@/components/ui/section";
 import { useSupplyQuery } from "@/lib/supply";
 
@@ -17,7 +17,9 @@ export function MissingReadingsSection({
       title={t("bills.check.missingTitle")}
       description={t("bills.check.missingMessage")}
     >
-      <LinkMeterButton supply={supply} />
+      {supply.meter_status !== "linked" && (
+        <LinkMeterButton supplyId={supplyId} />
+      )}
     </Section>
   );
 }

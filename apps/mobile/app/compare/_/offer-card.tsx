@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { OfferBadges } from "@/components/offers/offer-badges";
 import { RecentLevelNote } from "@/components/offers/recent-level-note";
 import { SavingLabel } from "@/components/offers/saving-label";
-import { SupplierLogo } from "@/components/supplier-logo";
+import { SupplierLogo } from "@/components/offers/supplier-logo";
 import { Card } from "@/components/ui/card";
 import { ListItem } from "@/components/ui/list-item";
 import { Text } from "@/components/ui/text";

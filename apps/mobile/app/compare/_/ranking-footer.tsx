@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { LinkMeterButton } from "@/components/link-meter-button";
-import { Button } from "@/components/ui/button";
+import { ImportFileButton } from "@/components/meter/import-file-button";
+import { LinkMeterButton } from "@/components/meter/link-meter-button";
+import { Footnote } from "@/components/ui/footnote";
 import { ListItem } from "@/components/ui/list-item";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { useSupply } from "@/lib/supply";
@@ -16,7 +15,6 @@ type RankingFooterProps = { comparison: Schemas["ComparisonResult"] };
 export function RankingFooter({ comparison }: RankingFooterProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const navigation = useNavigation();
   const supply = useSupply();
   return (
     <View className="gap-3 pt-3">
@@ -34,25 +32,17 @@ export function RankingFooter({ comparison }: RankingFooterProps) {
           ))}
         </Section>
       )}
-      <Text variant="caption" className="text-center">
+      <Footnote>
         {t("compare.method")}
         {comparison.window && ` ${t("compare.powerBasis")}`}
         {comparison.rates_expired_on &&
           ` ${t("compare.ratesExpired", { date: formatter.formatDate(comparison.rates_expired_on) })}`}
-      </Text>
-      {comparison.window && <LinkMeterButton supply={supply} />}
-      {comparison.window && (
-        <Button
-          needsServer
-          variant="outline"
-          icon="document-attach-outline"
-          label={t("compare.importMore")}
-          onPress={() =>
-            navigation.navigate("ConsumptionImport", {
-              supplyId: comparison.supply_id,
-            })
-          }
-        />
+      </Footnote>
+      {comparison.window && supply.meter_status !== "linked" && (
+        <>
+          <LinkMeterButton supplyId={supply.id} />
+          <ImportFileButton supplyId={supply.id} />
+        </>
       )}
     </View>
   );

@@ -2,16 +2,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { EmptyState } from "@/components/empty-state";
+import { MissingDataPrompt } from "@/components/offers/missing-data-prompt";
 import { ListContent } from "@/components/screen/list-content";
 import { ChipGroup } from "@/components/ui/chip-group";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { useSupply } from "@/lib/supply";
 
 import { type Filter, filterOffers, listFiltersWithResults } from "./filters";
-import { MissingDataPrompt } from "./missing-data-prompt";
 import { OfferCard } from "./offer-card";
 import { RankingFooter } from "./ranking-footer";
 import { VerdictCard } from "./verdict-card";
@@ -38,7 +38,10 @@ export function Ranking({ comparison }: RankingProps) {
           <View className="gap-3 pb-3">
             <VerdictCard comparison={comparison} bestOffer={bestOffer} />
             {comparison.missing_data && (
-              <MissingDataPrompt missingData={comparison.missing_data} />
+              <MissingDataPrompt
+                supplyId={supply.id}
+                missingData={comparison.missing_data}
+              />
             )}
             {comparison.penalty_end && (
               <Notice

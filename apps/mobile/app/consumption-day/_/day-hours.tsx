@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ChartCaption } from "@/components/charts/chart-caption";
 import { Legend } from "@/components/charts/legend";
 import { QualityLegend } from "@/components/charts/quality-legend";
 import { StackedBarChart } from "@/components/charts/stacked-bar-chart";
@@ -34,11 +35,13 @@ export function DayHours({ day }: DayHoursProps) {
           summary={summary}
           onSelect={setSelectedIndex}
         />
-        <Text variant={selected ? "label" : "caption"} aria-live="polite">
-          {selected
-            ? [selected.label, selected.value, ...selected.notes].join(" · ")
-            : t("consumption.day.hint")}
-        </Text>
+        <ChartCaption
+          selection={
+            selected &&
+            [selected.label, selected.value, ...selected.notes].join(" · ")
+          }
+          placeholder={t("consumption.day.hint")}
+        />
         <PeriodLegend total={day.total} />
         <QualityLegend
           hasEstimated={day.total.estimated_hour_count > 0}

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { labelHour } from "@/components/charts/date-labels";
 import type { LegendItem } from "@/components/charts/legend";
 import type { StackedColumn } from "@/components/charts/stacked-bar-chart";
-import { EXPORT_COLOR, PERIODS } from "@/components/consumption/periods";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-
-const AXIS_STEP_HOURS = 6;
+import { EXPORT_COLOR, PERIODS } from "@/lib/periods";
 
 type HourColumn = StackedColumn &
   LegendItem & { value: string; notes: string[] };
@@ -30,8 +29,7 @@ export function useHourColumns(
     });
     return {
       key: hour.hour_start,
-      axisLabel:
-        clockHour % AXIS_STEP_HOURS === 0 ? `${clockHour}h` : undefined,
+      axisLabel: labelHour(clockHour),
       segments:
         importKwh === null
           ? []
@@ -41,10 +39,10 @@ export function useHourColumns(
             ],
       isEstimated: hour.is_estimated,
       color,
-      label: `${range} · ${t(`consumption.periods.${period}`)}`,
+      label: `${range} · ${t(`common.periods.${period}`)}`,
       value:
         importKwh === null
-          ? t("consumption.quality.missing")
+          ? t("common.chart.quality.missing")
           : formatter.formatReading(importKwh),
       notes: [
         ...(exportKwh
@@ -54,7 +52,7 @@ export function useHourColumns(
               }),
             ]
           : []),
-        ...(hour.is_estimated ? [t("consumption.quality.estimated")] : []),
+        ...(hour.is_estimated ? [t("common.chart.quality.estimated")] : []),
       ],
     };
   });

@@ -17,7 +17,7 @@ export function DownloadGuide() {
       <Button
         variant="outline"
         icon="open-outline"
-        label={t("consumptionImport.guide.openDatadis")}
+        label={t("meter.openDatadis")}
         onPress={() => openLink(DATADIS_URL)}
       />
     </Section>

@@ -1,8 +1,8 @@
 import { labelDay } from "@/components/charts/date-labels";
 import type { StackedColumn } from "@/components/charts/stacked-bar-chart";
-import { EXPORT_COLOR, PERIODS } from "@/components/consumption/periods";
 import type { Schemas } from "@/lib/api/types";
 import type { Formatter } from "@/lib/format";
+import { EXPORT_COLOR, PERIODS } from "@/lib/periods";
 
 export function buildColumns(
   report: Schemas["ConsumptionReport"],

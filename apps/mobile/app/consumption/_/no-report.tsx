@@ -1,29 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
+import { AddBillButton } from "@/components/bills/add-bill-button";
 import { ReadingSourceButtons } from "@/components/meter/reading-source-buttons";
-import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { useSupply } from "@/lib/supply";
 
 type NoReportProps = { needsBill: boolean };
 
 export function NoReport({ needsBill }: NoReportProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const supplyId = useSupply().id;
   if (needsBill) {
     return (
       <EmptyState
         icon="receipt-outline"
-        title={t("consumption.noBills.title")}
-        message={t("consumption.noBills.message")}
+        title={t("bills.empty.title")}
+        message={t("consumption.noBills")}
       >
-        <Button
-          needsServer
-          label={t("consumption.addBill")}
-          onPress={() => navigation.navigate("BillImport", { supplyId })}
-        />
+        <AddBillButton supplyId={supplyId} isPrimary />
       </EmptyState>
     );
   }
@@ -33,7 +27,7 @@ export function NoReport({ needsBill }: NoReportProps) {
       title={t("consumption.noReadings.title")}
       message={t("consumption.noReadings.message")}
     >
-      <ReadingSourceButtons />
+      <ReadingSourceButtons supplyId={supplyId} />
     </EmptyState>
   );
 }

@@ -12,7 +12,7 @@ export function ReportTotals({ report }: ReportTotalsProps) {
   const formatter = useFormatter();
   const isBill = report.billed_kwh !== null;
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2">
       <StatTile
         label={t(isBill ? "consumption.billedEnergy" : "consumption.energy")}
         value={formatter.formatQuantity(

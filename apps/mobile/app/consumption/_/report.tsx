@@ -7,8 +7,8 @@ import { PeriodLegend } from "@/components/consumption/period-legend";
 import { UnknownCostPrompt } from "@/components/consumption/unknown-cost-prompt";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Footnote } from "@/components/ui/footnote";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 
@@ -86,10 +86,10 @@ export function Report({
         </Section>
       )}
       <ReadingSources />
-      <Text variant="caption" className="text-center">
+      <Footnote>
         {t("consumption.periodsNote")}
         {report.billed_kwh === null && ` ${t("consumption.costNote")}`}
-      </Text>
+      </Footnote>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Chevron } from "@/components/ui/chevron";
 import { Icon } from "@/components/ui/icon";
 import { ListItem } from "@/components/ui/list-item";
 import { Text } from "@/components/ui/text";
@@ -37,7 +38,7 @@ export function LessonCard({ lesson, number, onPress }: LessonCardProps) {
         }
         title={title}
         description={summary}
-        trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+        trailing={<Chevron />}
       />
     </Card>
   );

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ContactCards } from "@/components/contact-cards";
 import { ListContent } from "@/components/screen/list-content";
-import { Text } from "@/components/ui/text";
+import { ContactCards } from "@/components/support/contact-cards";
+import { SectionHeading } from "@/components/ui/section-heading";
 import type { Schemas } from "@/lib/api/types";
 
 import { FaqCard } from "./faq-card";
@@ -32,9 +32,7 @@ export function FaqList({ entries, initialOpenId, search }: FaqListProps) {
       )}
       ListFooterComponent={
         <View className="gap-3 pt-5">
-          <Text variant="value" role="heading">
-            {t("support.faq.notListed")}
-          </Text>
+          <SectionHeading title={t("support.faq.notListed")} />
           <ContactCards subject={search} />
         </View>
       }

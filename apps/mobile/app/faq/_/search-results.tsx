@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { ScrollContent } from "@/components/screen/scroll-content";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Skeleton } from "@/components/ui/skeleton";
 import type { Schemas } from "@/lib/api/types";
 import { useLanguage } from "@/lib/i18n";

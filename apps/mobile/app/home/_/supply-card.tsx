@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { Chevron } from "@/components/ui/chevron";
 import { IconDisc } from "@/components/ui/icon-disc";
 import { ListItem } from "@/components/ui/list-item";
 import { Notice } from "@/components/ui/notice";
@@ -36,7 +36,7 @@ export function SupplyCard({ supply }: SupplyCardProps) {
         leading={<IconDisc name={supply.kind === "gas" ? "flame" : "flash"} />}
         title={supply.alias}
         description={`${t(`supply.kinds.${supply.kind}`)} · ${tariffName}`}
-        trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+        trailing={<Chevron />}
       />
       {supply.missing_data && (
         <Notice message={t(`compare.missing.${supply.missing_data}.title`)} />

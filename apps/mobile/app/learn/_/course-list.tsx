@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { CourseProgress } from "@/components/academy/course-progress";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
+import { Chevron } from "@/components/ui/chevron";
 import { IconDisc } from "@/components/ui/icon-disc";
 import { ListItem } from "@/components/ui/list-item";
-import { Text } from "@/components/ui/text";
+import { SectionHeading } from "@/components/ui/section-heading";
 import type { Course } from "@/lib/academy";
 
 type CourseListProps = { courses: Course[] };
@@ -17,9 +17,7 @@ export function CourseList({ courses }: CourseListProps) {
   if (courses.length === 0) return null;
   return (
     <>
-      <Text variant="heading" role="heading" className="pt-1">
-        {t("academy.courses")}
-      </Text>
+      <SectionHeading title={t("academy.courses")} />
       {courses.map(course => (
         <Card
           key={course.id}
@@ -29,7 +27,7 @@ export function CourseList({ courses }: CourseListProps) {
             leading={<IconDisc name={course.icon} />}
             title={course.title}
             description={course.summary}
-            trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+            trailing={<Chevron />}
           />
           <CourseProgress course={course} />
         </Card>

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconDisc } from "@/components/ui/icon-disc";
+import { SectionHeading } from "@/components/ui/section-heading";
 import { Text } from "@/components/ui/text";
 import type { Guide } from "@/lib/academy";
 
@@ -15,9 +16,7 @@ export function GuideCarousel({ guides }: GuideCarouselProps) {
   if (guides.length === 0) return null;
   return (
     <>
-      <Text variant="heading" role="heading" className="pt-1">
-        {t("academy.guides")}
-      </Text>
+      <SectionHeading title={t("academy.guides")} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { ContactCards } from "@/components/contact-cards";
+import { ContactCards } from "@/components/support/contact-cards";
 import { LinkCard } from "@/components/ui/link-card";
-import { Text } from "@/components/ui/text";
+import { SectionHeading } from "@/components/ui/section-heading";
 
 export function HelpSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <Text variant="heading" role="heading" className="pt-1">
-        {t("support.title")}
-      </Text>
+      <SectionHeading title={t("support.title")} />
       <LinkCard
         icon="help-circle-outline"
         title={t("support.faq.title")}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
+import { EmptyState } from "@/components/ui/empty-state";
 import type { StationKind } from "@/lib/stations/station";
 
 import type { AreaState } from "./use-area";

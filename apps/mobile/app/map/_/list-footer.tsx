@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Footnote } from "@/components/ui/footnote";
 import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
 import type { StationKind } from "@/lib/stations/station";
 
 import type { AreaState } from "./use-area";
@@ -24,10 +24,10 @@ export function ListFooter({ areaState, kind, origin }: ListFooterProps) {
           message={t("map.truncated", { number: area.stations.length })}
         />
       )}
-      <Text variant="caption">{t(`map.origins.${origin.source}`)}</Text>
-      <Text variant="caption">
+      <Footnote>{t(`map.origins.${origin.source}`)}</Footnote>
+      <Footnote>
         {t(`map.${kind}.source`)} {t("map.tileSources")}
-      </Text>
+      </Footnote>
     </View>
   );
 }

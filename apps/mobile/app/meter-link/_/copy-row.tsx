@@ -1,22 +1,15 @@
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { showToast } from "@/lib/toast";
+import { copyText } from "@/lib/clipboard";
 
 type CopyRowProps = { label: string; value: string };
 
 /** A value to enter in Datadis, on a brand card. */
 export function CopyRow({ label, value }: CopyRowProps) {
   const { t } = useTranslation();
-
-  async function copyValue(): Promise<void> {
-    await setStringAsync(value);
-    showToast(t("common.copied"));
-  }
-
   return (
     <View className="flex-row items-center gap-3">
       <View accessible className="flex-1">
@@ -35,7 +28,7 @@ export function CopyRow({ label, value }: CopyRowProps) {
       <IconButton
         icon="copy-outline"
         label={t("meter.pending.copy", { label })}
-        onPress={copyValue}
+        onPress={() => copyText(value)}
       />
     </View>
   );

@@ -31,7 +31,7 @@ export function Introduction({ supplyId, link }: IntroductionProps) {
       <Card>
         <HolderForm
           supplyId={supplyId}
-          submitLabel={t(link ? "meter.authorizeAgain" : "meter.start")}
+          submitLabel={t(link ? "meter.authorizeAgain" : "common.continue")}
         />
       </Card>
       <Notice

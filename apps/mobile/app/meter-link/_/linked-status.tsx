@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { HistoryProgress } from "@/components/meter/history-progress";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Footnote } from "@/components/ui/footnote";
 import { ListItem } from "@/components/ui/list-item";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { isLoadingHistory } from "@/lib/meter";
@@ -61,7 +61,7 @@ export function LinkedStatus({ supplyId, meter, link }: LinkedStatusProps) {
         {isLoadingHistory(meter) && <HistoryProgress link={link} />}
         <ProblemNotice link={link} />
         <Button
-          label={t("meter.linked.seeOffers")}
+          label={t("compare.seeOffers")}
           onPress={() =>
             navigation.navigate(
               "Supply",
@@ -86,9 +86,7 @@ export function LinkedStatus({ supplyId, meter, link }: LinkedStatusProps) {
           )}
           isRunning={link.is_running}
         />
-        <Text variant="caption" className="text-center">
-          {t("meter.linked.syncLimit")}
-        </Text>
+        <Footnote>{t("meter.linked.syncLimit")}</Footnote>
       </Card>
     </>
   );

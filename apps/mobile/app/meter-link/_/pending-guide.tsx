@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { ImportFileButton } from "@/components/meter/import-file-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Footnote } from "@/components/ui/footnote";
 import { Section } from "@/components/ui/section";
 import { StepList } from "@/components/ui/step-list";
 import { Text } from "@/components/ui/text";
@@ -62,7 +63,7 @@ export function PendingGuide({ supplyId, link, operator }: PendingGuideProps) {
         />
         <Button
           icon="open-outline"
-          label={t("meter.pending.openDatadis")}
+          label={t("meter.openDatadis")}
           onPress={() => openLink(operator.portal_url)}
         />
         <SyncButton
@@ -74,13 +75,13 @@ export function PendingGuide({ supplyId, link, operator }: PendingGuideProps) {
         />
         <ProblemNotice link={link} />
       </Section>
-      <Text variant="caption" className="text-center">
+      <Footnote>
         {t("meter.pending.expiry", {
           date: formatter.formatDate(link.request_expires_at),
         })}
         {link.checked_at &&
           ` ${t("meter.pending.lastCheck", { time: formatter.formatDateTime(link.checked_at) })}`}
-      </Text>
+      </Footnote>
     </>
   );
 }

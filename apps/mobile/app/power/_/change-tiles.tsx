@@ -26,7 +26,7 @@ export function ChangeTiles({ change }: ChangeTilesProps) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-2">
         <StatTile
           label={t(
             savingEur !== null && savingEur < 0

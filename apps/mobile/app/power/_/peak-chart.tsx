@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Line } from "react-native-svg";
 
+import { ChartCaption } from "@/components/charts/chart-caption";
 import { Legend } from "@/components/charts/legend";
 import {
   type Plot,
   StackedBarChart,
 } from "@/components/charts/stacked-bar-chart";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { useColors } from "@/lib/theme/use-colors";
@@ -78,15 +78,17 @@ export function PeakChart({ peaks, powers }: PeakChartProps) {
           { label: t("power.peaks.within"), color: "chart-muted" },
         ]}
       />
-      <Text variant={selected ? "label" : "caption"} aria-live="polite">
-        {selected
-          ? t("power.peaks.month", {
-              month: formatter.formatDate(selected.month, "monthYear"),
-              p1: formatPeak(selected.peak_p1_kw),
-              p2: formatPeak(selected.peak_p2_kw),
-            })
-          : t("power.peaks.hint")}
-      </Text>
+      <ChartCaption
+        selection={
+          selected &&
+          t("power.peaks.month", {
+            month: formatter.formatDate(selected.month, "monthYear"),
+            p1: formatPeak(selected.peak_p1_kw),
+            p2: formatPeak(selected.peak_p2_kw),
+          })
+        }
+        placeholder={t("power.peaks.hint")}
+      />
     </Section>
   );
 }

@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { EmptyState } from "@/components/empty-state";
+import { AddBillButton } from "@/components/bills/add-bill-button";
 import { ReadingSourceButtons } from "@/components/meter/reading-source-buttons";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
 import { useSupply } from "@/lib/supply";
@@ -16,7 +15,6 @@ type RecommendationProps = { advice: Schemas["PowerAdvice"] };
 
 export function Recommendation({ advice }: RecommendationProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const supplyId = useSupply().id;
   if (!advice.recommended) {
     return (
@@ -25,14 +23,8 @@ export function Recommendation({ advice }: RecommendationProps) {
         title={t("power.noAdvice.title")}
         message={t("power.noAdvice.message")}
       >
-        <ReadingSourceButtons />
-        <Button
-          needsServer
-          variant="outline"
-          icon="qr-code-outline"
-          label={t("consumption.addBill")}
-          onPress={() => navigation.navigate("BillImport", { supplyId })}
-        />
+        <ReadingSourceButtons supplyId={supplyId} />
+        <AddBillButton supplyId={supplyId} />
       </EmptyState>
     );
   }

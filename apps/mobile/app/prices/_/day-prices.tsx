@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { BarChart } from "@/components/charts/bar-chart";
+import { labelHour } from "@/components/charts/date-labels";
 import { Legend } from "@/components/charts/legend";
 import { getHourColor } from "@/components/prices/hour-color";
 import { Card } from "@/components/ui/card";
@@ -10,8 +11,6 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
-
-const AXIS_STEP_HOURS = 6;
 
 type DayPricesProps = { day: Schemas["PriceDay"] };
 
@@ -46,10 +45,7 @@ export function DayPrices({ day }: DayPricesProps) {
         <BarChart
           groups={day.hours.map(hour => ({
             key: hour.hour_start,
-            axisLabel:
-              hour.clock_hour % AXIS_STEP_HOURS === 0
-                ? `${hour.clock_hour}h`
-                : undefined,
+            axisLabel: labelHour(hour.clock_hour),
             description: `${formatHour(hour)} · ${formatPrice(hour.price)}`,
             bars: [{ value: hour.price, color: getHourColor(hour) }],
           }))}

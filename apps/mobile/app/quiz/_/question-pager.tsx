@@ -7,10 +7,10 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { Progress } from "@/components/ui/progress";
+import { RadioList } from "@/components/ui/radio-list";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 
-import { OptionList } from "./option-list";
 import type { QuizDraft } from "./use-quiz-draft";
 
 type QuestionPagerProps = {
@@ -68,10 +68,11 @@ export function QuestionPager({
           {question.text}
         </Text>
       </Card>
-      <OptionList
-        question={question}
-        selectedIndex={selectedIndex}
-        onSelect={optionIndex => saveAnswer(question.id, optionIndex)}
+      <RadioList
+        label={question.text}
+        options={question.options.map((label, value) => ({ value, label }))}
+        value={selectedIndex}
+        onChange={optionIndex => saveAnswer(question.id, optionIndex)}
       />
       <ErrorNotice error={error} />
       {index === lastIndex ? (

@@ -5,6 +5,7 @@ import { ScrollContent } from "@/components/screen/scroll-content";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { MainFigure } from "@/components/ui/main-figure";
+import { SectionHeading } from "@/components/ui/section-heading";
 import { Text } from "@/components/ui/text";
 import type { Course } from "@/lib/academy";
 import type { Schemas } from "@/lib/api/types";
@@ -52,9 +53,7 @@ export function QuizResult({ course, result, onRetry }: QuizResultProps) {
       </Card>
       {hasMistakes && (
         <>
-          <Text variant="heading" role="heading" className="pt-1">
-            {t("academy.quiz.review")}
-          </Text>
+          <SectionHeading title={t("academy.quiz.review")} />
           {result.mistakes.map(mistake => (
             <MistakeCard key={mistake.question_id} mistake={mistake} />
           ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { MainFigure } from "@/components/ui/main-figure";
 import { Section } from "@/components/ui/section";
 import { StepList } from "@/components/ui/step-list";

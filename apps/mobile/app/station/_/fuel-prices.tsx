@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { DetailRow } from "@/components/bills/detail-row";
 import { Card } from "@/components/ui/card";
+import { DetailRow } from "@/components/ui/detail-row";
 import { MainFigure } from "@/components/ui/main-figure";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { DetailRow } from "@/components/bills/detail-row";
+import { DetailRow } from "@/components/ui/detail-row";
 import { Section } from "@/components/ui/section";
 import type { Schemas } from "@/lib/api/types";
-import { useFormatter } from "@/lib/format";
+import { capitalizeText, useFormatter } from "@/lib/format";
 
 const ALL_DAY = "00:00-24:00";
 
@@ -19,7 +19,7 @@ export function HoursSection({ openingHours }: HoursSectionProps) {
   }: Schemas["OpeningHours"]): string {
     const first = formatter.formatWeekday(first_weekday);
     const last = formatter.formatWeekday(last_weekday);
-    if (first === last) return first.charAt(0).toUpperCase() + first.slice(1);
+    if (first === last) return capitalizeText(first);
     if (first_weekday === 1 && last_weekday === 7)
       return t("map.hours.everyDay");
     return t("map.hours.dayRange", { first, last });

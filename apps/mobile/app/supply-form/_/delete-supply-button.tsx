@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { DeleteButton } from "@/components/delete-button";
+import { DeleteButton } from "@/components/ui/delete-button";
 import { getSupplyBillsDirectory } from "@/lib/bills";
 import { removeInverterCredentials } from "@/lib/inverter-credentials";
 import { useApi, useServices } from "@/lib/runtime";

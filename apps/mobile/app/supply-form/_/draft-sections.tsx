@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { DetailRow } from "@/components/bills/detail-row";
 import { useDraftDescriptions } from "@/components/bills/use-draft-descriptions";
 import { Button } from "@/components/ui/button";
+import { DetailRow } from "@/components/ui/detail-row";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import type { Schemas } from "@/lib/api/types";

@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, View } from "react-native";
 
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { ListContent } from "@/components/screen/list-content";
 import { Screen } from "@/components/screen/screen";
 import { Card } from "@/components/ui/card";
-import { Input } from "@/components/ui/input";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SearchField } from "@/components/ui/search-field";
 import type { Schemas } from "@/lib/api/types";
 import { useApi } from "@/lib/runtime";
 import { matchesSearch } from "@/lib/search";
@@ -35,13 +35,10 @@ export function TariffPicker({ kind, onSelect, onClose }: TariffPickerProps) {
     >
       <Screen title={t("supply.tariff.title")} onBack={onClose}>
         <View className="px-4 pb-3">
-          <Input
-            aria-label={t("supply.tariff.searchLabel")}
-            placeholder={t("supply.tariff.searchLabel")}
-            inputMode="search"
-            autoCorrect={false}
+          <SearchField
+            label={t("supply.tariff.searchLabel")}
             value={search}
-            onChangeText={setSearch}
+            onChange={setSearch}
           />
         </View>
         <QueryState query={tariffsQuery}>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { SupplierLogo } from "@/components/supplier-logo";
+import { SupplierLogo } from "@/components/offers/supplier-logo";
 import { ListItem } from "@/components/ui/list-item";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";

@@ -20,7 +20,7 @@ export function SensitivityCard({
 }: SensitivityCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const hasSolar = useSupply().has_solar;
+  const { id: supplyId, has_solar: hasSolar } = useSupply();
   if (!sensitivity) {
     const hasMeasuredDay = days.some(
       day => day.import_kwh !== null && !day.is_estimated,
@@ -30,7 +30,7 @@ export function SensitivityCard({
         title={t("weather.unknown.title")}
         description={t("weather.unknown.message")}
       >
-        {!hasMeasuredDay && <ReadingSourceButtons />}
+        {!hasMeasuredDay && <ReadingSourceButtons supplyId={supplyId} />}
       </Section>
     );
   }

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChartCaption } from "@/components/charts/chart-caption";
 import { labelDay, MAX_DAYS_IN_MONTH } from "@/components/charts/date-labels";
 import { Legend } from "@/components/charts/legend";
 import { QualityLegend } from "@/components/charts/quality-legend";
 import { StackedBarChart } from "@/components/charts/stacked-bar-chart";
-import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 
@@ -98,9 +98,10 @@ export function WeatherChart({ days }: WeatherChartProps) {
         hasEstimated={days.some(day => day.is_estimated)}
         hasMissing={days.some(day => day.import_kwh === null)}
       />
-      <Text variant={selected ? "label" : "caption"} aria-live="polite">
-        {selected ? describeDay(selected) : summary}
-      </Text>
+      <ChartCaption
+        selection={selected && describeDay(selected)}
+        placeholder={summary}
+      />
     </>
   );
 }

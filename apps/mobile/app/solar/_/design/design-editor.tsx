@@ -5,10 +5,9 @@ import { View } from "react-native";
 import { QueryState } from "@/components/query-state";
 import { Button } from "@/components/ui/button";
 import { ErrorNotice } from "@/components/ui/error-notice";
+import { Footnote } from "@/components/ui/footnote";
 import { Notice } from "@/components/ui/notice";
-import { Text } from "@/components/ui/text";
 
-import { DataPrompt } from "./data-prompt";
 import {
   buildInstallation,
   type DesignValues,
@@ -17,6 +16,7 @@ import {
 import { EnergySection } from "./energy-section";
 import { InstallationFields } from "./installation-fields";
 import { SavingSection } from "./saving-section";
+import { SimulationDataPrompt } from "./simulation-data-prompt";
 import { useSimulationQuery } from "./use-simulation-query";
 import { VerdictCard } from "./verdict-card";
 
@@ -44,7 +44,7 @@ export function DesignEditor({
     : "gap-3 opacity-100";
 
   if (missingData && !estimate)
-    return <DataPrompt supplyId={supplyId} reason={missingData} />;
+    return <SimulationDataPrompt supplyId={supplyId} reason={missingData} />;
   return (
     <>
       <View className={resultClasses}>
@@ -62,10 +62,10 @@ export function DesignEditor({
       {estimate && (
         <>
           {estimate.is_best_case && (
-            <DataPrompt supplyId={supplyId} reason="best_case" />
+            <SimulationDataPrompt supplyId={supplyId} reason="best_case" />
           )}
           {missingData && (
-            <DataPrompt supplyId={supplyId} reason={missingData} />
+            <SimulationDataPrompt supplyId={supplyId} reason={missingData} />
           )}
           <View className={resultClasses}>
             <EnergySection estimate={estimate} />
@@ -82,9 +82,7 @@ export function DesignEditor({
             )}
             isLoading={isSaving}
           />
-          <Text variant="caption" className="text-center">
-            {t("solarDesign.method")}
-          </Text>
+          <Footnote>{t("solarDesign.method")}</Footnote>
         </>
       )}
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import type { Schemas } from "@/lib/api/types";
-import { parseAmount } from "@/lib/decimal";
+import { createOptionalAmountSchema, parseOptionalAmount } from "@/lib/decimal";
 import { useFormatter } from "@/lib/format";
 
 export type Installation = Schemas["SolarInstallationRequest"];
@@ -26,12 +26,7 @@ export function useDesignForm({
     tilt: z.number(),
     azimuth: z.number(),
     battery_kwh: z.number(),
-    cost_eur: z
-      .string()
-      .refine(
-        text => !Number.isNaN(parseCost(text)),
-        t("common.amountRequired"),
-      ),
+    cost_eur: createOptionalAmountSchema(t),
   });
   return useForm({
     resolver: zodResolver(schema),
@@ -48,9 +43,5 @@ export function useDesignForm({
 
 /** `cost_eur` is NaN while its text is invalid. */
 export function buildInstallation(values: DesignValues): Installation {
-  return { ...values, cost_eur: parseCost(values.cost_eur) };
-}
-
-function parseCost(text: string): number | null {
-  return text.trim() === "" ? null : parseAmount(text);
+  return { ...values, cost_eur: parseOptionalAmount(values.cost_eur) };
 }

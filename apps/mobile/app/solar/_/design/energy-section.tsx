@@ -7,14 +7,16 @@ import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 
 import { ProductionChart } from "./production-chart";
-import { useBounds } from "./use-bounds";
+import { useBestCaseLabels } from "./use-best-case-labels";
 
 type EnergySectionProps = { estimate: Schemas["SolarEstimate"] };
 
 export function EnergySection({ estimate }: EnergySectionProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { markUpperBound, markLowerBound } = useBounds(estimate.is_best_case);
+  const { markUpperBound, markLowerBound } = useBestCaseLabels(
+    estimate.is_best_case,
+  );
   const { energy } = estimate;
   // A battery without new panels produces nothing.
   if (energy.self_consumption_percent === null) return null;
@@ -23,7 +25,7 @@ export function EnergySection({ estimate }: EnergySectionProps) {
       title={t("solarDesign.energy.title")}
       description={t("solarDesign.energy.hint")}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-2">
         <StatTile
           label={t("solar.production")}
           value={formatter.formatQuantity(energy.production_kwh, "kWh")}
@@ -35,7 +37,7 @@ export function EnergySection({ estimate }: EnergySectionProps) {
           )}
         />
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-2">
         <StatTile
           label={t("solarDesign.energy.surplus")}
           value={markLowerBound(

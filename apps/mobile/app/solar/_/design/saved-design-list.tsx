@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/ui/card";
+import { Chevron } from "@/components/ui/chevron";
 import { ErrorNotice } from "@/components/ui/error-notice";
-import { Icon } from "@/components/ui/icon";
 import { IconDisc } from "@/components/ui/icon-disc";
 import { ListItem } from "@/components/ui/list-item";
-import { Text } from "@/components/ui/text";
+import { SectionHeading } from "@/components/ui/section-heading";
 import { useFormatter } from "@/lib/format";
 import { useApi } from "@/lib/runtime";
 
@@ -28,9 +28,7 @@ export function SavedDesignList({ supplyId }: SavedDesignListProps) {
   if (!designs?.length && !error) return null;
   return (
     <>
-      <Text variant="heading" role="heading" className="pt-2">
-        {t("solarDesign.list.title")}
-      </Text>
+      <SectionHeading title={t("solarDesign.list.title")} />
       <ErrorNotice error={error} />
       {designs?.map(design => (
         <Card
@@ -57,7 +55,7 @@ export function SavedDesignList({ supplyId }: SavedDesignListProps) {
               ),
               date: formatter.formatDate(design.calculated_at),
             })}
-            trailing={<Icon name="chevron-forward" color="muted-foreground" />}
+            trailing={<Chevron />}
           />
           {design.results.saving_eur !== null && (
             <SavingTiles

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { OfferBadges } from "@/components/offers/offer-badges";
 import { RecentLevelNote } from "@/components/offers/recent-level-note";
-import { SupplierLogo } from "@/components/supplier-logo";
+import { SupplierLogo } from "@/components/offers/supplier-logo";
 import { ListItem } from "@/components/ui/list-item";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";

@@ -6,7 +6,7 @@ import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { roundSaving } from "@/lib/savings";
 
-import { useBounds } from "./use-bounds";
+import { useBestCaseLabels } from "./use-best-case-labels";
 
 type SavingTilesProps = {
   saving: Schemas["SolarSaving"] | Schemas["SolarDesignSummary"];
@@ -16,10 +16,10 @@ type SavingTilesProps = {
 export function SavingTiles({ saving, isBestCase }: SavingTilesProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { markUpperBound, markLowerBound } = useBounds(isBestCase);
+  const { markUpperBound, markLowerBound } = useBestCaseLabels(isBestCase);
   const savingEur = roundSaving(saving.saving_eur, saving.baseline_eur);
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2">
       <StatTile
         isSaving={savingEur > 0}
         label={t("solarDesign.savings.annualSaving")}

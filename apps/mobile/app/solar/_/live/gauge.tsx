@@ -36,7 +36,7 @@ export function Gauge({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isKnown = value !== null;
-  const staleNote = isKnown && isStale && t("solar.stale");
+  const staleNote = isKnown && isStale && t("common.stale");
   const quantity = isKnown
     ? formatter.formatQuantity(value, unit, DECIMALS)
     : t("solar.unknown");

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { LinkCard } from "@/components/ui/link-card";
 import type { Schemas } from "@/lib/api/types";
 import { removeInverterCredentials } from "@/lib/inverter-credentials";

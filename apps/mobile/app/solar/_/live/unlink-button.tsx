@@ -1,8 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/button";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { ConfirmButton } from "@/components/ui/confirm-button";
 import { useApi } from "@/lib/runtime";
 import { useSetSolarLive } from "@/lib/solar-live";
 import { showToast } from "@/lib/toast";
@@ -11,7 +9,6 @@ type UnlinkButtonProps = { supplyId: string; linkId: string };
 
 export function UnlinkButton({ supplyId, linkId }: UnlinkButtonProps) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const setSolarLive = useSetSolarLive(supplyId);
   const unlink = useApi().useMutation("delete", "/solar-links/{link_id}", {
     onSuccess: async () => {
@@ -20,25 +17,12 @@ export function UnlinkButton({ supplyId, linkId }: UnlinkButtonProps) {
     },
   });
   return (
-    <>
-      <Button
-        needsServer
-        variant="ghost"
-        label={t("solar.unlink.action")}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={t("solar.unlink.title")}
-        message={t("solar.unlink.message")}
-        confirmLabel={t("solar.unlink.confirm")}
-        onConfirm={() =>
-          unlink.mutate({ params: { path: { link_id: linkId } } })
-        }
-        onCancel={() => setIsConfirming(false)}
-        isLoading={unlink.isPending}
-        error={unlink.error}
-      />
-    </>
+    <ConfirmButton
+      needsServer
+      variant="destructive"
+      texts={t("solar.unlink", { returnObjects: true })}
+      request={unlink}
+      onConfirm={() => unlink.mutate({ params: { path: { link_id: linkId } } })}
+    />
   );
 }

@@ -1,26 +1,34 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
-import { Input } from "@/components/ui/input";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { Input } from "./input";
 
-// A search without results becomes the subject of a ticket, which has this limit.
-const MAX_SEARCH_LENGTH = 120;
+type SearchFieldProps = {
+  label: string;
+  maxLength?: number;
+  value: string;
+  onChange: (text: string) => void;
+};
 
-type SearchFieldProps = { value: string; onChange: (text: string) => void };
-
-export function SearchField({ value, onChange }: SearchFieldProps) {
+export function SearchField({
+  label,
+  maxLength,
+  value,
+  onChange,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <View className="justify-center">
       <Input
-        aria-label={t("support.faq.searchLabel")}
-        placeholder={t("support.faq.searchLabel")}
+        aria-label={label}
+        placeholder={label}
         inputMode="search"
         returnKeyType="search"
         autoCapitalize="none"
-        maxLength={MAX_SEARCH_LENGTH}
+        autoCorrect={false}
+        maxLength={maxLength}
         value={value}
         onChangeText={onChange}
         className="px-12"
@@ -32,7 +40,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         <View className="absolute right-1">
           <IconButton
             icon="close"
-            label={t("support.faq.clear")}
+            label={t("common.clearSearch")}
             onPress={() => onChange("")}
           />
         </View>

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Card } from "@/components/ui/card";
-import type { IconName } from "@/components/ui/icon";
-import { IconDisc } from "@/components/ui/icon-disc";
-import { Text } from "@/components/ui/text";
+import { Card } from "./card";
+import type { IconName } from "./icon";
+import { IconDisc } from "./icon-disc";
+import { Text } from "./text";
 
 type EmptyStateProps = {
   icon: IconName;

@@ -2,10 +2,11 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { IconButton } from "@/components/ui/icon-button";
 import { showToast } from "@/lib/toast";
 import { useIsOnline } from "@/lib/use-is-online";
+
+import { ConfirmDialog } from "./confirm-dialog";
+import { IconButton } from "./icon-button";
 
 type DeleteButtonProps = {
   texts: Record<"action" | "title" | "message" | "done", string>;

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/text";
+import { Text } from "./text";
 
 type DetailRowProps = { label: string; value: string };
 

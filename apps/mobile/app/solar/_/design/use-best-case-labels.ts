@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-type Bounds = Record<
+type BestCaseLabels = Record<
   "markUpperBound" | "markLowerBound",
   (value: string) => string
 >;
 
 /** Words a best-case figure as a limit, and leaves any other unchanged. */
-export function useBounds(isBestCase: boolean): Bounds {
+export function useBestCaseLabels(isBestCase: boolean): BestCaseLabels {
   const { t } = useTranslation();
   return {
     markUpperBound: value =>
