@@ -99,6 +99,12 @@ def test_price_change_warns_instead_of_failing_the_subtotal_check():
     assert (bill.warnings, bill.has_usable_prices) == (["price_changed"], True)
 
 
+def test_free_market_contract_has_no_social_discount():
+    bill = read_qr(dtoBS="0.74")
+
+    assert (bill.is_regulated, bill.social_discount_rate) == (False, None)
+
+
 def test_zero_demand_is_unknown():
     assert read_qr(pmaxP2="0.0").max_demand_p2_kw is None
 

@@ -10,6 +10,8 @@ from tarifaro.pricing.social_discount import DiscountCategory
 BillKind = Literal["electricity", "gas"]
 # Bills cut each of the three tariff periods to whole kWh.
 ROUNDING_TOLERANCE_KWH = 3
+# Some suppliers' subtotals include small charges that the unit prices leave out.
+MAX_SURCHARGE_RATE = 0.03
 
 
 class BillWarning(StrEnum):
@@ -104,3 +106,10 @@ class ExtractedBill(BillPrices):
     @property
     def is_complete(self) -> bool:
         return None not in (self.period_start, self.period_end, self.total_eur, self.energy_kwh)
+
+    @property
+    def date_difference_days(self) -> int:
+        """0 if the period is unknown."""
+        if self.period_start is None or self.period_end is None:
+            return 0
+        return (self.period_end - self.period_start).days

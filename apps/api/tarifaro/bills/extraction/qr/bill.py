@@ -15,6 +15,7 @@ from tarifaro.pricing.social_discount import DiscountCategory
 from tarifaro.supplies.models import MAX_POWER_KW, POSTCODE_PATTERN
 
 TOLL_CODE_3_0_TD = "19"
+FREE_MARKET_LETTERS = ("B", "C", "D", "E", "F", "G", "H")
 ADJUSTMENT_BILL_TYPES = ("A", "R", "C", "G")
 DISCOUNT_CATEGORIES = {"1": DiscountCategory.VULNERABLE, "2": DiscountCategory.SEVERELY_VULNERABLE}
 # A year and one more two-month bill. An earlier `iniA` may be the contract's start instead.
@@ -55,12 +56,11 @@ def read_qr_bill(code: QrCode) -> ExtractedBill:
         contract_end=code.get_date("finContrato"),
         penalty_end=code.get_date("finPen"),
         surplus_eur=abs(code.get_number("exc") or 0),
-        # The social discount exists only on PVPC.
         is_regulated=code.get_text("tc").startswith("A") or bool(has_social_discount),
         is_adjustment=code.get_text("tf") in ADJUSTMENT_BILL_TYPES or code.get_text("reg") == "1",
         has_social_discount=has_social_discount,
         social_discount=DISCOUNT_CATEGORIES.get(code.get_text("bs")),
-        social_discount_rate=calculate_social_discount_rate(code),
+        social_discount_rate=calculate_social_discount_rate(code) if has_social_discount else None,
         warnings=list_warnings(code),
     )
     return discard_implausible_values(bill)
@@ -83,6 +83,9 @@ def read_accumulated_energy(code: QrCode, billed_kwh: float | None) -> Accumulat
 
 
 def read_has_social_discount(code: QrCode) -> bool | None:
+    """The social discount exists only on PVPC, whatever `dtoBS` holds."""
+    if code.get_text("tc").startswith(FREE_MARKET_LETTERS):
+        return False
     values = [code.get_number("dtoBS"), code.get_number("bs")]
     return None if values == [None, None] else any(values)
 

@@ -1,7 +1,11 @@
 """Reads a QR code's unit prices, and checks them against its subtotals."""
 
 from tarifaro.bills.extraction.qr.code import QrCode
-from tarifaro.bills.extraction.results import BillPrices, build_electricity_prices
+from tarifaro.bills.extraction.results import (
+    MAX_SURCHARGE_RATE,
+    BillPrices,
+    build_electricity_prices,
+)
 from tarifaro.pricing.money import DAYS_PER_YEAR
 
 # Fixed prices by period, and one fixed price; both without a monthly fee.
@@ -10,8 +14,6 @@ FLEXIBLE_OR_FLAT_LETTERS = ("G", "H")
 SUBTOTAL_TOLERANCE_EUR = 0.03
 # Covers a leap year and a daily price that is cut to three decimals.
 POWER_TOLERANCE_RATE = 0.008
-# Some suppliers' `impEner` includes small charges that the unit prices leave out.
-MAX_SURCHARGE_RATE = 0.03
 
 
 def read_prices(code: QrCode) -> BillPrices:

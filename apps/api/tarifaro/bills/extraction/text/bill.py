@@ -6,11 +6,12 @@ from tarifaro.bills.extraction.plausibility import discard_implausible_values
 from tarifaro.bills.extraction.results import BillWarning, ExtractedBill
 from tarifaro.bills.extraction.suppliers import find_supplier_in_text
 from tarifaro.bills.extraction.text import identity
-from tarifaro.bills.extraction.text.amounts import find_total
+from tarifaro.bills.extraction.text.dates import find_date
 from tarifaro.bills.extraction.text.electricity import add_electricity_fields
 from tarifaro.bills.extraction.text.gas import add_gas_fields
-from tarifaro.bills.extraction.text.patterns import find_date, normalize_text
+from tarifaro.bills.extraction.text.patterns import normalize_text
 from tarifaro.bills.extraction.text.period import find_period
+from tarifaro.bills.extraction.text.totals import find_total
 
 CONTRACT_END_LABEL = r"(?:fin|final|finalizacion|vencimiento) (?:del? )?contrato(?: de suministro)?"
 PENALTY_END_LABEL = (

@@ -4,13 +4,16 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from tarifaro.bills.extraction.text.dates import DATE_RANGE
 from tarifaro.bills.extraction.text.patterns import (
     AMOUNT,
-    DATE_RANGE,
     DAYS,
+    DISCOUNT_LABEL,
     KW,
     KWH,
     NUMBER,
+    SERVICE_LABEL,
+    SURPLUS_LABEL,
     parse_decimal,
     parse_number,
     remove_uncertainty_marks,
@@ -19,11 +22,13 @@ from tarifaro.pricing.money import DAYS_PER_YEAR, MONTHS_PER_YEAR
 
 PRICE_PER = rf"({NUMBER}) ?(?:eur)? ?/ ?\(?"
 DAY_COUNT = rf"(?<![\d.,/])(\d{{1,3}})(?:/36[56]\)?)? {DAYS}"
+MONTH_COUNT = rf"({NUMBER}) mes(?:es)?\b"
 OTHER_ITEMS = (
-    r"impuesto|impost|impto|hidrocarbur|descuento|descompte|\bdto\b|bono social|excedent"
-    r"|compensaci|alquiler|lloguer|margen|precio medio|coste medio|servicio|mantenimiento"
+    rf"{DISCOUNT_LABEL}|{SURPLUS_LABEL}|{SERVICE_LABEL}|compensaci|bono social|alquiler|lloguer"
+    r"|impuesto|impost|impto|hidrocarbur|\bi\.?e\.?[eh]\b|margen|precio medio|coste medio"
 )
-DAYS_PER_PRICE_UNIT = {r"\ban[oy]\b": DAYS_PER_YEAR, r"\bmes\b": DAYS_PER_YEAR / MONTHS_PER_YEAR}
+DAYS_PER_MONTH = DAYS_PER_YEAR / MONTHS_PER_YEAR
+DAYS_PER_PRICE_UNIT = {r"\ban[oy]\b": DAYS_PER_YEAR, r"\bmes\b": DAYS_PER_MONTH}
 ROUNDING_TOLERANCE_EUR = 0.011
 
 
@@ -34,10 +39,12 @@ class Charge:
     line: str
     quantity: float
     price: float
+    # Multiplies `quantity` in a power charge.
+    day_count: int = 1
 
 
 def list_energy_charges(text: str) -> list[Charge]:
-    return list_charges(text, r"kwh.*/ ?kwh", parse_energy_charge)
+    return list_charges(text, r"kwh.*/ ?kwh|/ ?kwh ?[x*].*kwh", parse_energy_charge)
 
 
 def list_power_charges(text: str) -> list[Charge]:
@@ -73,10 +80,15 @@ def list_labelled_lines(text: str) -> list[str]:
 
 
 def parse_energy_charge(line: str) -> Charge | None:
-    match = search_line(f"{KWH} ?[x*a]? ?-?{PRICE_PER}kwh", line)
-    if not match or not matches_amount(line, match[2], parse_number(match[1])):
+    if match := search_line(f"{KWH} ?[x*a]? ?-?{PRICE_PER}kwh", line):
+        kwh_text, price_text = match.groups()
+    elif match := search_line(f"{PRICE_PER}kwh ?[x*] ?-?{KWH}", line):
+        price_text, kwh_text = match.groups()
+    else:
         return None
-    return Charge(line, parse_number(match[1]), parse_decimal(match[2]))
+    if not matches_amount(line, price_text, parse_number(kwh_text)):
+        return None
+    return Charge(line, parse_number(kwh_text), parse_decimal(price_text))
 
 
 def parse_power_charge(line: str) -> Charge | None:
@@ -87,15 +99,22 @@ def parse_power_charge(line: str) -> Charge | None:
     power_kw, unit_days = parse_decimal(power[1]), get_days_per_price_unit(line)
     if not matches_amount(line, price[1], power_kw * int(days[1]) / unit_days):
         return None
-    return Charge(line, power_kw, round(parse_decimal(price[1]) / unit_days, 8))
+    return Charge(line, power_kw, round(parse_decimal(price[1]) / unit_days, 8), int(days[1]))
 
 
 def parse_fixed_term_charge(line: str) -> Charge | None:
-    days, price = search_line(DAY_COUNT, line), search_line(f"{PRICE_PER}(?:dia|mes)", line)
+    day_count, price = find_day_count(line), search_line(f"{PRICE_PER}(?:dia|mes)", line)
     unit_days = get_days_per_price_unit(line)
-    if not (days and price and matches_amount(line, price[1], int(days[1]) / unit_days)):
+    if not (day_count and price and matches_amount(line, price[1], day_count / unit_days)):
         return None
-    return Charge(line, int(days[1]), round(parse_decimal(price[1]) / unit_days, 8))
+    return Charge(line, day_count, round(parse_decimal(price[1]) / unit_days, 8))
+
+
+def find_day_count(line: str) -> float | None:
+    if days := search_line(DAY_COUNT, line):
+        return int(days[1])
+    months = search_line(MONTH_COUNT, line)
+    return parse_decimal(months[1]) * DAYS_PER_MONTH if months else None
 
 
 def search_line(pattern: str, line: str) -> re.Match[str] | None:

@@ -6,13 +6,14 @@ from itertools import combinations
 
 from tarifaro.bills.extraction.results import ROUNDING_TOLERANCE_KWH
 from tarifaro.bills.extraction.text.charges import Charge
+from tarifaro.bills.extraction.text.dates import DATE
 from tarifaro.bills.extraction.text.items import (
     group_charges,
     is_one_item,
+    names_tariff_period,
     sum_quantities,
 )
 from tarifaro.bills.extraction.text.patterns import (
-    DATE,
     ENERGY_PERIOD_LABELS,
     KWH,
     NUMBER,
@@ -75,8 +76,7 @@ def are_charges_unambiguous(charges: list[Charge]) -> bool:
     """Tell whether the charges count each kWh once: tolls can bill the same kWh again."""
     if groups := group_charges(charges, ENERGY_PERIOD_LABELS):
         return all(map(is_one_item, groups))
-    any_period = "|".join(ENERGY_PERIOD_LABELS)
-    return is_one_item(charges) and not re.search(any_period, charges[0].line)
+    return is_one_item(charges) and not names_tariff_period(charges)
 
 
 def choose_total(

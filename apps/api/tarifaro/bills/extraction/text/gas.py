@@ -3,11 +3,14 @@ from dataclasses import replace
 
 from tarifaro.bills.extraction.results import BillWarning, ExtractedBill
 from tarifaro.bills.extraction.text import charges, items
-from tarifaro.bills.extraction.text.amounts import calculate_discount_percent
+from tarifaro.bills.extraction.text.credits import calculate_discount_percent
 from tarifaro.bills.extraction.text.energy import choose_total, find_stated_total
 from tarifaro.bills.extraction.text.patterns import KWH, find_number
 
-TUR_PATTERN = r"(?:contrato|tarifa|producto): (?:\S+ )?(?:tur\b|tur[123]|tarifa de ultimo recurso)"
+TUR_PATTERN = (
+    r"(?:contrato|tarifa|producto|ultimo recurso): (?:\S+ )?"
+    r"(?:tur[123]?\b|tarifa de ultimo recurso)|mercado: regulado"
+)
 ANNUAL_KWH_PATTERN = (
     r"consumo (?:acumulado )?(?:anual|(?:del|en el) ultimo ano|(?:de|en) los ultimos 12 meses)"
     rf"(?: ha sido| es)?(?: de)?:? {KWH}"
@@ -36,9 +39,11 @@ def add_gas_fields(bill: ExtractedBill, text: str, is_combined: bool) -> Extract
     if bill.is_regulated or not is_one_item or bill.energy_kwh != charged_kwh:
         return bill
 
-    price = energy_charges[-1].price
+    price = items.get_latest_charge(energy_charges).price
     fixed_charges = charges.list_fixed_term_charges(text)
-    fixed_daily_eur = fixed_charges[-1].price if items.is_one_item(fixed_charges) else None
+    fixed_daily_eur = None
+    if items.is_one_item(fixed_charges):
+        fixed_daily_eur = items.get_latest_charge(fixed_charges).price
     discount_percent = calculate_discount_percent(text, energy_charges)
     return replace(
         bill,

@@ -7,10 +7,7 @@ number. It counts only where arithmetic or check letters confirm it.
 import re
 import unicodedata
 from collections.abc import Iterable
-from datetime import date
 from typing import TypeVar
-
-from tarifaro.bills.extraction.plausibility import build_date
 
 T = TypeVar("T")
 
@@ -26,26 +23,9 @@ UNCERTAIN_NUMBER = r"[\d.,]{0,12}\d\?"
 KWH = rf"({NUMBER}) ?kwh"
 KW = rf"({NUMBER}) ?kw\b"
 DAYS = r"di[ae]s?\b"
-# The first three letters of each month, in Spanish and in Catalan.
-MONTH_PREFIXES = (
-    "ene|gen",
-    "feb",
-    "mar",
-    "abr",
-    "may|mai",
-    "jun",
-    "jul",
-    "ago",
-    "sep|set",
-    "oct",
-    "nov",
-    "dic|des",
-)
-DATE = (
-    r"(?<!\d)\d\d?(?:[/.-]\d\d?[/.-](?:20)?\d\d"
-    rf"| (?:de |d')?(?:{'|'.join(MONTH_PREFIXES)})[a-z]{{0,7}}\.? (?:del? )?20\d\d)(?![\d?])"
-)
-DATE_RANGE = rf"(?:del? |desde (?:el )?)?({DATE}) ?(?:al?|-|hasta(?: el)?) ?({DATE})"
+DISCOUNT_LABEL = r"descuento|descompte|\bdto\b|bonificaci"
+SURPLUS_LABEL = r"(?:energia )?excedent|energia (?:vertida|exportada)|compensacion simplificada"
+SERVICE_LABEL = r"servicio|mantenimiento|urgencias|asistencia"
 ENERGY_PERIOD_LABELS = (
     r"\b(?:punta|p1|periodo 1)\b",
     r"\b(?:llano|pla|p2|periodo 2)\b",
@@ -69,7 +49,17 @@ def normalize_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", text[:MAX_TEXT_LENGTH].translate(SYMBOLS))
     lines = decomposed.encode("ascii", "ignore").decode().lower().splitlines()
     compact_lines = (" ".join(re.sub(r"\.{2,}", " ", line).split()) for line in lines)
-    return "\n".join(line[:MAX_LINE_LENGTH] for line in compact_lines if line)
+    return normalize_numbers("\n".join(line[:MAX_LINE_LENGTH] for line in compact_lines if line))
+
+
+def normalize_numbers(text: str) -> str:
+    text = re.sub(r"(?<=[\d?]) ?euros?\b", " eur", text)
+    # Accounting software prints the minus sign last.
+    text = re.sub(rf"({AMOUNT})-(?= eur|$)", r"-\1", text, flags=re.MULTILINE)
+    # In a bill with no decimal comma, `30.125 kWh` is not thirty thousand.
+    if re.search(r"\d\.\d\d eur", text) and not re.search(r"\d,\d", text):
+        text = re.sub(r"(?<=\d)\.(?=\d{3} ?kwh)", ",", text)
+    return text
 
 
 def remove_uncertainty_marks(text: str) -> str:
@@ -88,16 +78,6 @@ def parse_decimal(text: str) -> float:
     return float(re.sub(r"\.(?=.*[.,])", "", text).replace(",", "."))
 
 
-def parse_date(text: str) -> date | None:
-    numbers = [int(digits) for digits in re.findall(r"\d+", text)]
-    named_months = (
-        index + 1
-        for index, prefix in enumerate(MONTH_PREFIXES)
-        if re.search(rf"\b(?:{prefix})", text)
-    )
-    return build_date(2000 + numbers[-1] % 100, next(named_months, numbers[1]), numbers[0])
-
-
 def get_unanimous(values: Iterable[T]) -> T | None:
     """Return the value on which all of `values` agree, if any."""
     distinct_values = set(values)
@@ -106,7 +86,3 @@ def get_unanimous(values: Iterable[T]) -> T | None:
 
 def find_number(pattern: str, text: str) -> float | None:
     return get_unanimous(map(parse_number, re.findall(pattern, text, re.MULTILINE)))
-
-
-def find_date(label: str, text: str) -> date | None:
-    return get_unanimous(map(parse_date, re.findall(rf"(?:{label}):?\s({DATE})", text)))

@@ -3,7 +3,8 @@ from dataclasses import dataclass
 from datetime import date
 
 from tarifaro.bills.extraction.results import BillKind
-from tarifaro.bills.extraction.text.patterns import DATE_RANGE, DAYS, find_number, parse_date
+from tarifaro.bills.extraction.text.dates import DATE_RANGE, expand_abbreviated_ranges, parse_date
+from tarifaro.bills.extraction.text.patterns import DAYS, find_number
 
 ELECTRICITY_LABEL = r"periodo (?:de )?electricidad:? "
 GAS_LABEL = r"periodo (?:de )?gas:? "
@@ -11,7 +12,7 @@ CALENDAR_DAYS_LABEL = r"factura de los dias:? "
 LABELS_THAT_INCLUDE_START_DAY = (ELECTRICITY_LABEL, CALENDAR_DAYS_LABEL)
 GENERAL_LABELS = (
     # The dates can stand under the label, among other columns.
-    r"period[oe] (?:de facturacion?|de consumo?|facturado)(?:[^\n?]{0,80}\n)??[^\n?]{0,60}?",
+    r"period[oe] (?:de )?(?:facturacion?|consumo?|facturado)(?:[^\n?]{0,80}\n)??[^\n?]{0,60}?",
     CALENDAR_DAYS_LABEL,
     r"period[oe]: ",
 )
@@ -30,7 +31,7 @@ def find_period(text: str, kind: BillKind | None, is_combined: bool) -> BillingP
     own_label, other_label = ELECTRICITY_LABEL, GAS_LABEL
     if kind == "gas":
         own_label, other_label = other_label, own_label
-    text = re.sub(other_label + DATE_RANGE, "", text)
+    text = re.sub(other_label + DATE_RANGE, "", expand_abbreviated_ranges(text))
     # Each energy of a combined bill has its own period and day count.
     day_count = (
         None if is_combined else find_number(r"dias facturados:? (\d{1,3})\b(?![/.-])", text)

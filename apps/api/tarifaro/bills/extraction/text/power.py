@@ -1,6 +1,7 @@
 import re
 
 from tarifaro.bills.extraction.text.charges import Charge
+from tarifaro.bills.extraction.text.items import get_latest_charge
 from tarifaro.bills.extraction.text.patterns import KW, NUMBER, get_unanimous, parse_decimal
 
 PowerPair = tuple[float, float]
@@ -19,11 +20,12 @@ DEMAND_GAP = r"(?:[^\d?]|(?<=p)[123]){0,70}"
 MAX_DEMAND_PATTERN = rf"potencias? maximas? demandadas?{DEMAND_GAP}{KW}{GAP}{KW}"
 
 
-def find_contracted_power(text: str, groups: list[list[Charge]] | None) -> PowerPair | None:
+def find_contracted_power(text: str, groups: list[list[Charge]]) -> PowerPair | None:
     """The contract's section and the latest power charges in `groups` must agree."""
     pairs = [pair for pattern in CONTRACTED_POWER_PATTERNS for pair in list_pairs(pattern, text)]
     if groups:
-        pairs.append((groups[0][-1].quantity, groups[1][-1].quantity))
+        p1_charge, p2_charge = map(get_latest_charge, groups)
+        pairs.append((p1_charge.quantity, p2_charge.quantity))
     return get_unanimous(pairs)
 
 
