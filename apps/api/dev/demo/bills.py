@@ -14,21 +14,21 @@ from tarifaro.bills.serializers import EDITABLE_FIELDS
 from tarifaro.comparisons.current_cost import load_current_offer
 from tarifaro.comparisons.household import build_household
 from tarifaro.consumption.models import Source
+from tarifaro.consumption.ranges import DAY
 from tarifaro.consumption.selectors import load_hourly_series
 from tarifaro.pricing.calendar import Period, get_day_start
 from tarifaro.pricing.zones import MADRID
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
 
-ONE_DAY = timedelta(days=1)
 BILLED_TO_METERED_RATIOS = (1, 1.15, 1, 1)
 
 
 def seed_bills(user: User, now: datetime) -> None:
     supply = user.supplies.get(alias="Piso")
-    last_day = timezone.localdate(now) - ONE_DAY
+    last_day = timezone.localdate(now) - DAY
     for ratio in BILLED_TO_METERED_RATIOS:
-        last_day = last_day.replace(day=1) - ONE_DAY
+        last_day = last_day.replace(day=1) - DAY
         draft = create_draft_from_file(user, supply, build_month_pdf(supply, last_day, ratio, now))
         extracted = load_extracted(draft)
         values = {name: getattr(extracted, name) for name in EDITABLE_FIELDS}
@@ -38,7 +38,7 @@ def seed_bills(user: User, now: datetime) -> None:
 
 def build_month_pdf(supply: Supply, last_day: date, ratio: float, now: datetime) -> bytes:
     first_day = last_day.replace(day=1)
-    start, end = get_day_start(first_day, MADRID), get_day_start(last_day + ONE_DAY, MADRID)
+    start, end = get_day_start(first_day, MADRID), get_day_start(last_day + DAY, MADRID)
     series = load_hourly_series(supply, start, end, [Source.METER])
     series.import_kwh[:] *= ratio
     scenario, offer = (
@@ -51,7 +51,7 @@ def build_month_pdf(supply: Supply, last_day: date, ratio: float, now: datetime)
     query = {
         "cups": supply.cups,
         "com": "R2-515",
-        "iniF": first_day - ONE_DAY,
+        "iniF": first_day - DAY,
         "finF": last_day,
         "imp": total_eur,
         "pmaxP1": 4.3,
@@ -62,7 +62,7 @@ def build_month_pdf(supply: Supply, last_day: date, ratio: float, now: datetime)
     lines = [
         "FACTURA DE ELECTRICIDAD DE DEMOSTRACIÓN\n",
         f"CUPS | {supply.cups}",
-        f"Periodo de facturación | {first_day - ONE_DAY:%d/%m/%Y} - {last_day:%d/%m/%Y}",
+        f"Periodo de facturación | {first_day - DAY:%d/%m/%Y} - {last_day:%d/%m/%Y}",
         *(f"Consumo en {period} | {value} kWh" for period, value in kwh.items()),
         f"\nTOTAL FACTURA | {total_eur.replace('.', ',')} €",
     ]

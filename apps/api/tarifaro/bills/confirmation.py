@@ -90,10 +90,7 @@ def create_bill(user: User, confirmation: Confirmation, now: datetime) -> Bill:
 
 
 def build_bill(supply: Supply, extracted: ExtractedBill, values: dict[str, Any]) -> Bill:
-    accumulated = {}
-    # If the user moves the period's end back, the accumulated dates are misprinted too.
-    if extracted.accumulated and extracted.accumulated.end <= values["period_end"]:
-        accumulated = asdict(extracted.accumulated)
+    accumulated = asdict(extracted.accumulated) if extracted.accumulated else {}
     return Bill(
         supply=supply,
         supplier_name=extracted.supplier_name or "",

@@ -1,7 +1,7 @@
 """Compares the kWh of bills with the meter's readings."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from statistics import fmean
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,6 +11,7 @@ import numpy as np
 from tarifaro.bills.extraction.results import ROUNDING_TOLERANCE_KWH
 from tarifaro.bills.models import Bill
 from tarifaro.consumption.models import Source
+from tarifaro.consumption.ranges import DAY
 from tarifaro.consumption.selectors import HourlySeries, load_hourly_series
 from tarifaro.pricing.bill import BillInput, calculate_bill
 from tarifaro.pricing.calendar import SECONDS_PER_HOUR, get_day_start
@@ -19,7 +20,6 @@ from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
 from tarifaro.tariffs.rates import get_electricity_rates
 
-ONE_DAY = timedelta(days=1)
 # Some files lack the hour that the October clock change repeats.
 MAX_MISSING_HOUR_COUNT = 1
 
@@ -42,7 +42,7 @@ def check_bills(
         return {}
     time_zone = supply.zone.time_zone
     start = get_day_start(min(bill.period_start for bill in regular_bills), time_zone)
-    end = get_day_start(max(bill.period_end for bill in regular_bills) + ONE_DAY, time_zone)
+    end = get_day_start(max(bill.period_end for bill in regular_bills) + DAY, time_zone)
     series = load_hourly_series(supply, start, end, [Source.METER])
     return {bill.id: check_bill(supply, bill, series, prices) for bill in regular_bills}
 
@@ -54,7 +54,7 @@ def check_bill(
     billed_kwh = float(bill.energy_kwh)
     totals_kwh = [
         sum_days(series, first_day, bill.period_end, supply.zone.time_zone)
-        for first_day in (bill.period_start, bill.period_start + ONE_DAY)
+        for first_day in (bill.period_start, bill.period_start + DAY)
     ]
     known_totals_kwh = [total_kwh for total_kwh in totals_kwh if total_kwh is not None]
     if not known_totals_kwh:
@@ -78,7 +78,7 @@ def sum_days(
     series: HourlySeries, first_day: date, last_day: date, time_zone: ZoneInfo
 ) -> float | None:
     start = get_day_start(first_day, time_zone).timestamp()
-    end = get_day_start(last_day + ONE_DAY, time_zone).timestamp()
+    end = get_day_start(last_day + DAY, time_zone).timestamp()
     start_index, end_index = np.searchsorted(series.hour_starts, [int(start), int(end)])
     hourly_kwh = series.import_kwh[start_index:end_index]
     missing_hour_count = (end - start) / SECONDS_PER_HOUR - len(hourly_kwh)

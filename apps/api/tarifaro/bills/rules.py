@@ -1,15 +1,15 @@
 """The rules between a bill's fields. Serializers check each field alone."""
 
-from datetime import date, timedelta
+from datetime import date
 
 from tarifaro.bills.extraction.plausibility import YEARS
 from tarifaro.bills.extraction.results import ROUNDING_TOLERANCE_KWH
 from tarifaro.bills.models import Bill
 from tarifaro.bills.selectors import list_regular_bills
+from tarifaro.consumption.ranges import DAY
 from tarifaro.core.errors import ApplicationError
 
 MAX_PERIOD_DAY_COUNT = 400
-ONE_DAY = timedelta(days=1)
 
 
 def check_period(start: date, end: date, today: date) -> None:
@@ -40,5 +40,5 @@ def infer_includes_start_day(bill: Bill) -> bool:
     other_ends = set(other_bills.values_list("period_end", flat=True))
     if start in other_ends:
         return False
-    spans_calendar_months = start.day == (end + ONE_DAY).day == 1
-    return spans_calendar_months or start - ONE_DAY in other_ends
+    spans_calendar_months = start.day == (end + DAY).day == 1
+    return spans_calendar_months or start - DAY in other_ends

@@ -8,7 +8,8 @@ from django.utils import timezone
 from tarifaro.bills import rules
 from tarifaro.bills.estimates import rebuild_estimates
 from tarifaro.bills.models import Bill
-from tarifaro.bills.selectors import list_duplicates
+from tarifaro.bills.selectors import list_duplicates, list_regular_bills
+from tarifaro.consumption.ranges import DAY
 from tarifaro.core.errors import ConflictError
 from tarifaro.supplies.services import mark_data_changed
 from tarifaro.tariffs.models import EnergyKind
@@ -37,6 +38,10 @@ def save_bill(bill: Bill, includes_start_day: bool | None, now: datetime) -> Non
         includes_start_day = rules.infer_includes_start_day(bill)
     bill.includes_start_day = includes_start_day or bill.period_start == bill.period_end
     bill.save()
+    if not bill.is_adjustment:
+        # The next bill may have been saved first, when nothing showed that it bills its start day.
+        next_bills = list_regular_bills(bill.supply).filter(period_start=bill.period_end + DAY)
+        next_bills.update(includes_start_day=True)
     rebuild_estimates(bill.supply, now)
 
 

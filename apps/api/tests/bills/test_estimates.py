@@ -82,6 +82,30 @@ def test_misprinted_future_date_gives_no_future_estimates(scan_qr, confirm_draft
     assert get_comparison()["window"]["end"] == "2026-11-30"
 
 
+def test_moving_a_saved_bill_back_drops_its_accumulated_year(
+    client, supply, scan_qr, confirm_draft
+):
+    bill_id = confirm_draft(scan_qr()).json()["id"]
+
+    client.patch(f"/bills/{bill_id}", {"period_start": "2025-10-31", "period_end": "2025-11-30"})
+
+    assert sum_estimates(supply) == pytest.approx(300)
+
+
+def test_accumulated_year_equal_to_the_bill_adds_no_empty_months(
+    scan_qr, confirm_draft, get_comparison
+):
+    confirm_draft(scan_qr(caP1="80", caP2="70", caP3="150"))
+
+    assert get_comparison()["window"]["covered_days"] == 30
+
+
+def test_total_printed_under_p1_is_spread_over_every_hour(supply, scan_qr, confirm_draft):
+    confirm_draft(scan_qr(cfP1="300", cfP2="0", cfP3="0", caP1="3650", caP2="0", caP3="0"))
+
+    assert supply.hours.filter(import_kwh__gt=0).count() == 8760
+
+
 def test_adjustment_gives_no_estimates(supply, scan_qr, confirm_draft):
     confirm_draft(scan_qr(tf="G"))
 
@@ -144,7 +168,7 @@ def test_comparison_shows_only_a_running_penalty(
 @given(
     start=st.dates(date(2024, 1, 1), date(2026, 12, 31)),
     day_count=st.integers(7, 90),
-    period_kwh=st.lists(st.integers(0, 300), min_size=3, max_size=3),
+    period_kwh=st.lists(st.integers(1, 300), min_size=3, max_size=3),
     zone=st.sampled_from([MAINLAND, CANARIES, CEUTA_AND_MELILLA]),
 )
 def test_each_tariff_period_keeps_its_kwh(start, day_count, period_kwh, zone):

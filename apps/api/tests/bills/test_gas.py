@@ -26,6 +26,14 @@ def test_year_of_bills_gives_the_annual_consumption(post_bill, get_comparison):
     assert gas_year == {"annual_kwh": 6500, "gas_toll_band": "rl2", "is_from_bills": True}
 
 
+def test_consecutive_bills_added_newest_first_leave_no_gaps(post_bill, get_comparison):
+    for month in range(12, 1, -1):
+        post_bill(period_start=f"2026-{month - 1:02}-06", period_end=f"2026-{month:02}-05")
+    post_bill(period_start="2025-12-06", period_end="2026-01-05")
+
+    assert get_comparison()["gas_year"]["annual_kwh"] == 3600
+
+
 @pytest.mark.parametrize(("stated_kwh", "expected_kwh"), [(7000, 7000), (1000, 1500)])
 def test_part_of_a_year_is_only_a_lower_bound(
     client, supply, post_bill, get_comparison, stated_kwh, expected_kwh
