@@ -3,6 +3,8 @@
 from datetime import date
 
 import pytest
+from hypothesis import given
+from hypothesis import strategies as st
 
 from tarifaro.bills.extraction.text.bill import read_text_bill
 from tests.bills.builders import CUPS, GAS_CUPS
@@ -45,6 +47,14 @@ def test_date_format_is_read(period, expected_start):
     assert read_bill(period=period).period_start == expected_start
 
 
+@given(
+    day=st.dates(date(2021, 6, 1), date(2026, 11, 29)),
+    date_format=st.sampled_from(["%d/%m/%Y", "%d.%m.%y", "%d-%m-%Y", "%Y-%m-%d", "%Y/%m/%d"]),
+)
+def test_numeric_date_round_trips(day, date_format):
+    assert read_bill(period=f"Periodo: {day:{date_format}} - 30/11/2026").period_start == day
+
+
 @pytest.mark.parametrize(
     ("total", "expected_eur"),
     [
@@ -68,13 +78,13 @@ def test_price_can_precede_the_kwh():
     assert read_bill(energy="Energía 0,150000 €/kWh x 300 kWh 45,00 €").energy_price_p1 == 0.15
 
 
-def test_power_price_is_the_sum_of_its_components():
+def test_two_power_prices_for_the_same_days_stay_blank():
     bill = read_bill(
         tolls="Peaje P1 4,6 kW x 30 días x 0,075000 €/kW día 10,35 €\n"
         "Peaje P2 4,6 kW x 30 días x 0,002000 €/kW día 0,28 €"
     )
 
-    assert (bill.power_price_p1, bill.power_price_p2) == (0.175, 0.032)
+    assert (bill.power_price_p1, bill.has_usable_prices) == (None, False)
 
 
 def test_repeated_power_lines_count_once():
@@ -126,7 +136,11 @@ def test_monthly_fee_makes_the_prices_unusable():
         ("Descuento de bienvenida -4,50 €\nDescuento por factura electrónica -4,50 €", 20),
         ("Descuentos -4,50 €\nDescuento promocional 10% -4,50 €", 10),
         ("Descuento 50% Servicio Urgencias -2,95 €", None),
-        ("Trae a un amigo y llévate un descuento de 20,00 €", None),
+        ("Contrata el gas y llévate un descuento de 20,00 €", None),
+        ("Descuento plan amigo -20,00 €", None),
+        ("Descuento batería virtual -12,00 €", None),
+        ("Descuentos acumulados este año: 18,00 €", None),
+        ("Descuento ya incluido en el precio: 4,50 €", None),
     ],
 )
 def test_only_discounts_on_the_tariff_count(discount, expected_percent):

@@ -127,7 +127,7 @@ def get_days_per_price_unit(line: str) -> float:
 
 
 def matches_amount(line: str, price_text: str, multiplier: float) -> bool:
-    """Tell whether the line's amount, if it prints one, is `price_text` times `multiplier`."""
+    """Return whether the line's amount, if it prints one, is `price_text` times `multiplier`."""
     amounts = re.findall(rf"({AMOUNT})(?! ?(?:eur)? ?/)", remove_uncertainty_marks(line))
     if not amounts:
         return "?" not in line

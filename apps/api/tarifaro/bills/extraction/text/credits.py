@@ -20,6 +20,8 @@ from tarifaro.bills.extraction.text.patterns import (
 LINE_END_AMOUNT = rf"(?P<minus>- ?)?(?P<amount>{AMOUNT}|{UNCERTAIN_NUMBER})(?: eur)?$"
 # Advertisements also name discounts and surplus, but in mid-sentence and with no minus sign.
 UNSIGNED_CREDIT_START = rf"(?:total )?(?:{DISCOUNT_LABEL}|{SURPLUS_LABEL}|compensaci)"
+# A balance, a referral bonus, a running total, or a discount that the prices already include.
+NON_TARIFF_CREDIT = r"saldo|bateria virtual|monedero|amigo|acumulad|(?:ya|dto\.?|descuento) incluid"
 DISCOUNT_SUMMARY_LABELS = ("descuentos", "total descuentos", "descomptes")
 
 
@@ -41,7 +43,11 @@ def list_credits(text: str, label: str) -> list[Credit]:
         if match and (match["minus"] or re.match(UNSIGNED_CREDIT_START, line)):
             amount_eur = None if "?" in match["amount"] else parse_number(match["amount"])
             found.append(Credit(line, amount_eur))
-    return [credit for credit in found if credit.amount_eur != 0]
+    return [
+        credit
+        for credit in found
+        if credit.amount_eur != 0 and not re.search(NON_TARIFF_CREDIT, credit.line)
+    ]
 
 
 def find_discount_eur(text: str) -> float | None:

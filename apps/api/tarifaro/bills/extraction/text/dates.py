@@ -29,7 +29,9 @@ DATE_FORMS = (
 )
 DATE = rf"(?<!\d)(?:{'|'.join(DATE_FORMS)})(?![\d?])"
 DATE_RANGE = rf"(?:del? |desde:? (?:el )?)?({DATE}) ?(?:al?|-|hasta:?(?: el)?) ?({DATE})"
-ABBREVIATED_RANGE = rf"\bdel (?P<day>\d\d?)(?: (?P<month>{MONTH_NAME}))? al (?P<end>{DATE})"
+ABBREVIATED_RANGE = (
+    rf"\b(?:del |de l')(?P<day>\d\d?)(?: (?P<month>{MONTH_NAME}))? al (?P<end>{DATE})"
+)
 
 
 def parse_date(text: str) -> date | None:

@@ -73,7 +73,7 @@ def find_energy(text: str, charges: list[Charge]) -> tuple[float | None, Split |
 
 
 def are_charges_unambiguous(charges: list[Charge]) -> bool:
-    """Tell whether the charges count each kWh once: tolls can bill the same kWh again."""
+    """Return whether the charges count each kWh once: tolls can bill the same kWh again."""
     if groups := group_charges(charges, ENERGY_PERIOD_LABELS):
         return all(map(is_one_item, groups))
     return is_one_item(charges) and not names_tariff_period(charges)

@@ -17,7 +17,7 @@ CHARGE_PATTERNS: dict[BillKind, str] = {
     "gas": r"(?:hidrocarbur|impto\.? ?hc|(?:consumo|energia|fijo|total) gas\b).*\d ?(?:kwh|eur)",
 }
 CUPS_PATTERN = r"\bes ?((?:[\doil] ?){16})([a-z]) ?([a-z])(?: ?([\do])([fprcxyz]))?\b"
-# Text recognition confuses these. The check letters tell whether the correction is right.
+# Text recognition confuses these. The check letters validate the correction.
 DIGIT_CORRECTIONS = str.maketrans("oil", "011")
 GAS_CUPS_PREFIX = "ES02"
 ADDRESS_PATTERN = (

@@ -50,7 +50,7 @@ def get_latest_charge(charges: list[Charge]) -> Charge:
 
 
 def is_one_item(charges: list[Charge]) -> bool:
-    """Tell whether `charges` is one line, or one that a price change splits in dated parts."""
+    """Return whether `charges` is one line, or one that a price change splits in dated parts."""
     date_ranges = {match[0] for charge in charges if (match := re.search(DATE_RANGE, charge.line))}
     return len(charges) == 1 or 0 < len(charges) == len(date_ranges)
 

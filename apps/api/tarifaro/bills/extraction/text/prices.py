@@ -13,12 +13,18 @@ from tarifaro.bills.extraction.results import (
 from tarifaro.bills.extraction.text import items
 from tarifaro.bills.extraction.text.charges import Charge
 from tarifaro.bills.extraction.text.credits import calculate_discount_percent, find_discount_eur
-from tarifaro.bills.extraction.text.patterns import AMOUNT, ENERGY_PERIOD_LABELS, SERVICE_LABEL
+from tarifaro.bills.extraction.text.patterns import (
+    AMOUNT,
+    ENERGY_PERIOD_LABELS,
+    SERVICE_LABEL,
+    parse_number,
+)
 from tarifaro.bills.extraction.text.totals import find_electricity_tax_base
 
 VARIABLE_PRICE_PATTERN = r"indexad[ao]|tarifa plana|precio de (?:mercado|coste)"
 FEE_LABEL = r"cuota|quota|suscripcion|(?:costes?|gastos) de gestion|margen"
-FEE_LINE = rf"^(?:{FEE_LABEL})\b(?!.*(?:{SERVICE_LABEL}|alquiler|\biva\b|igic|impuesto)).*{AMOUNT}"
+NON_TARIFF_LABEL = rf"{SERVICE_LABEL}|alquiler|\biva\b|igic|impuesto"
+FEE_LINE = rf"^(?:{FEE_LABEL})\b(?!.*(?:{NON_TARIFF_LABEL})).*({AMOUNT})"
 # Exceeds the charge that finances the social discount, which is in the tax base too.
 MAX_DAILY_FINANCING_EUR = 0.04
 
@@ -29,7 +35,7 @@ def add_prices(
     if any(charge.price < MIN_ENERGY_PRICE for charge in energy_charges):
         return bill
     energy_groups = group_energy_charges(energy_charges, power_groups)
-    has_fee = bool(re.search(FEE_LINE, text, re.MULTILINE))
+    has_fee = any(map(parse_number, re.findall(FEE_LINE, text, re.MULTILINE)))
     charged_eur = sum(map(items.sum_amounts, [energy_charges, *power_groups]))
     prices = build_electricity_prices(
         [items.get_latest_charge(group).price for group in energy_groups],
@@ -65,19 +71,17 @@ def group_energy_charges(
 
 
 def list_power_prices(groups: list[list[Charge]], bill: ExtractedBill) -> list[float]:
-    def spans_period(day_count: int) -> bool:
-        return abs(day_count - bill.date_difference_days) <= items.DATE_TOLERANCE.days
+    if not all(has_one_price_per_day(group, bill) for group in groups):
+        return []
+    return [items.get_latest_charge(group).price for group in groups]
 
-    prices = []
-    for group in groups:
-        if all(spans_period(charge.day_count) for charge in group):
-            # The toll and the supplier's part can each have a line, and a summary can repeat it.
-            prices.append(round(sum({charge.price for charge in group}), 8))
-        elif items.is_one_item(group) or spans_period(sum(charge.day_count for charge in group)):
-            prices.append(items.get_latest_charge(group).price)
-        else:
-            return []
-    return prices
+
+def has_one_price_per_day(charges: list[Charge], bill: ExtractedBill) -> bool:
+    """A second price for the same days is a toll, which may be added to the first or part of it."""
+    day_count = sum(charge.day_count for charge in charges)
+    spans_period = abs(day_count - bill.date_difference_days) <= items.DATE_TOLERANCE.days
+    has_one_price = len({charge.price for charge in charges}) == 1
+    return has_one_price or spans_period or items.is_one_item(charges)
 
 
 def matches_tax_base(charged_eur: float, text: str, bill: ExtractedBill) -> bool:
