@@ -16,3 +16,12 @@ class RecipientThrottle(SimpleRateThrottle):
     def get_cache_key(self, request: Request, view: APIView) -> str:
         email = validate_input(EmailCodeSerializer, request.data)["email"]
         return f"throttle_{self.scope}_{hashlib.sha256(email.encode()).hexdigest()}"
+
+
+class AdminLoginThrottle(SimpleRateThrottle):
+    """Limits the passwords that one client address sends to the Django admin."""
+
+    rate = "10/min"
+
+    def get_cache_key(self, request: Request, view: APIView) -> str:
+        return f"throttle_admin_login_{self.get_ident(request)}"

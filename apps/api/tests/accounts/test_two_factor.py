@@ -1,11 +1,14 @@
+import logging
 from datetime import timedelta
 
 import pytest
+from django.core.management import call_command
 
 from tests.factories import create_client, get_error_code
 from tests.sign_in import (
     create_session_client,
     generate_totp_code,
+    read_last_code,
     sign_in_with_email,
     sign_in_with_provider,
 )
@@ -150,3 +153,24 @@ def test_correct_code_disables_it(client, user, secret, recovery_codes):
     client.post("/account/two-factor/disable", {"code": generate_totp_code(secret)})
 
     assert "access_token" in sign_in_with_email(user.email).json()
+
+
+def test_reset_command_disables_it(user, recovery_codes):
+    call_command("reset_two_factor", user.email.upper())
+
+    assert "access_token" in sign_in_with_email(user.email).json()
+
+
+def test_logs_hold_no_code_or_token(user, secret, recovery_codes, anonymous_client, caplog):
+    caplog.set_level(logging.DEBUG)
+    challenge = sign_in_with_email(user.email).json()
+    anonymous_client.post("/auth/two-factor-sessions", challenge | {"code": WRONG_CODE})
+
+    response = anonymous_client.post(
+        "/auth/two-factor-sessions", challenge | {"code": recovery_codes[0]}
+    )
+
+    values = [secret, read_last_code(), WRONG_CODE, recovery_codes[0]]
+    values += [*challenge.values(), *response.json().values()]
+    assert "Bad Request" in caplog.text
+    assert [value for value in values if value in caplog.text] == []
