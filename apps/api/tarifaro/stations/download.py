@@ -7,6 +7,7 @@ from typing import IO
 
 import httpx
 
+from tarifaro.core.downloads import DOWNLOAD_ERRORS, describe_download_error
 from tarifaro.core.errors import ApplicationError
 from tarifaro.stations.importing import ImportReport, import_charger_file, import_fuel_file
 
@@ -38,8 +39,8 @@ def import_from_url(
         with TemporaryFile() as file:
             download_to_file(client, url, file)
             logger.info("%s: %s", url, import_file(file))
-    except (httpx.HTTPError, ApplicationError) as error:
-        logger.error("Station download from %s failed: %r", url, error)
+    except DOWNLOAD_ERRORS as error:
+        logger.error("Station download from %s failed: %s", url, describe_download_error(error))
 
 
 def download_to_file(client: httpx.Client, url: str, file: IO[bytes]) -> None:

@@ -102,4 +102,5 @@ class SupportTicket(UuidModel):
         ]
 
     def __str__(self) -> str:
-        return self.subject
+        # The admin's change log keeps this text after the user's account is deleted.
+        return f"Ticket {self.id}"

@@ -9,6 +9,7 @@ import jwt
 from django.conf import settings
 
 from tarifaro.consumption.ranges import DAY
+from tarifaro.core.downloads import DOWNLOAD_ERRORS, describe_download_error
 from tarifaro.core.errors import ApplicationError
 from tarifaro.weather.services import import_weather_file
 
@@ -40,8 +41,8 @@ def download_weather(start: date, end: date) -> list[str]:
             try:
                 if content := download_file(client, path):
                     import_weather_file(content)
-            except (httpx.HTTPError, ApplicationError) as error:
-                failures.append(f"{path}: {error}")
+            except DOWNLOAD_ERRORS as error:
+                failures.append(f"{path}: {describe_download_error(error)}")
     return failures
 
 

@@ -34,6 +34,8 @@ def read_weather_records(content: bytes) -> list[Record]:
         document = json.loads(text)
     except (RecursionError, ValueError) as error:
         raise ApplicationError("file_unreadable", f"Invalid JSON: {error}") from error
+    if isinstance(document, dict) and "estado" not in document:
+        raise ApplicationError("file_unreadable", "The JSON is an object, not AEMET's array.")
     if isinstance(document, dict):
         status = f"estado {document.get('estado')}: {document.get('descripcion')}"
         message = f"The file is an AEMET status ({status}), not the array at its `datos` URL."

@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from unittest import mock
 
 import pytest
+from django.contrib.admin.models import LogEntry
 from django.core import mail
 from django.db import connection
 
@@ -104,6 +105,12 @@ def test_answer_is_mailed_to_the_user_once(user, edit_ticket):
     edit_ticket("Ya está añadida.", status="closed")
 
     assert [message.to for message in mail.outbox] == [[user.email]]
+
+
+def test_admin_log_keeps_no_text_of_the_user(edit_ticket):
+    edit_ticket("Ya está.")
+
+    assert TICKET["subject"] not in LogEntry.objects.get().object_repr
 
 
 def test_answered_status_requires_an_answer(edit_ticket):

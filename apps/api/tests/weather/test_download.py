@@ -87,3 +87,12 @@ def test_operator_is_warned_before_the_key_expires(settings, caplog, respx_mock)
     download_recent_weather()
 
     assert "AEMET_API_KEY expires on 2027-01-18" in caplog.text
+
+
+def test_log_omits_a_key_that_httpx_quotes(daily_route, caplog):
+    daily_route.side_effect = httpx.LocalProtocolError("Illegal header value b'secret-key\\n'")
+
+    download_recent_weather()
+
+    assert "LocalProtocolError" in caplog.text
+    assert "secret-key" not in caplog.text
