@@ -3299,11 +3299,6 @@ components:
     EmailCodeRequest:
       type: object
       properties:
-        email:
-          type: string
-          format: email
-          minLength: 1
-          maxLength: 254
         locale:
           enum:
           - es
@@ -3311,16 +3306,16 @@ components:
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
           default: es
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
       required:
       - email
     EmailSignInRequest:
       type: object
       properties:
-        email:
-          type: string
-          format: email
-          minLength: 1
-          maxLength: 254
         locale:
           enum:
           - es
@@ -3328,6 +3323,11 @@ components:
           type: string
           x-spec-enum-id: f56e3ed2041f7ece
           default: es
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
         code:
           type: string
           minLength: 1
@@ -4561,6 +4561,13 @@ components:
     SocialSignInRequest:
       type: object
       properties:
+        locale:
+          enum:
+          - es
+          - en
+          type: string
+          x-spec-enum-id: f56e3ed2041f7ece
+          default: es
         provider:
           enum:
           - google
@@ -4575,13 +4582,6 @@ components:
           type: string
           minLength: 1
           maxLength: 100
-        locale:
-          enum:
-          - es
-          - en
-          type: string
-          x-spec-enum-id: f56e3ed2041f7ece
-          default: es
       required:
       - id_token
       - nonce

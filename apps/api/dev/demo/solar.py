@@ -7,7 +7,7 @@ from dev.fakes.solar_plant import simulate_day
 from dev.logins import DEMO_EMAIL
 from tarifaro.accounts.models import User
 from tarifaro.solar.inverters.makers import Maker
-from tarifaro.solar.live.services import POLL_INTERVAL
+from tarifaro.solar.live.polling import POLL_INTERVAL
 from tarifaro.solar.models import SolarLink, SolarReading
 
 CREDENTIALS = {

@@ -1,20 +1,10 @@
 from typing import Any
 
-from django import forms
 from django.contrib import admin
-from django.contrib.postgres.fields import ArrayField
-from django.db import models
+from django.http import HttpRequest
 
 from tarifaro.academy.models import Course, Guide, Lesson, Question
-
-WIDE_TEXT_FIELDS: dict[type[models.Field], dict[str, Any]] = {
-    models.CharField: {"widget": forms.TextInput({"class": "vLargeTextField"})},
-    # The default delimiter, a comma, occurs inside options.
-    ArrayField: {
-        "delimiter": "\n",
-        "widget": forms.Textarea({"class": "vLargeTextField", "rows": 4}),
-    },
-}
+from tarifaro.core.admin_forms import WIDE_TEXT_FIELDS
 
 
 @admin.register(Guide)
@@ -27,6 +17,9 @@ class CourseInline(admin.StackedInline):
     extra = 0
     min_num = 1
     formfield_overrides = WIDE_TEXT_FIELDS
+
+    def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
+        return super().get_formset(request, obj, validate_min=True, **kwargs)
 
 
 class LessonInline(CourseInline):

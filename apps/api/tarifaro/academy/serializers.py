@@ -4,14 +4,10 @@ from rest_framework_dataclasses.serializers import DataclassSerializer
 from tarifaro.academy.models import Certificate
 from tarifaro.academy.quiz import QuizAnswer, QuizQuestion, QuizResult
 from tarifaro.academy.results import CertificateDetail, CourseDetail, GuideDetail
-from tarifaro.accounts.models import Locale
+from tarifaro.accounts.serializers import LocaleSerializer
 from tarifaro.core.serializers import ResultSerializer
 
 MAX_ANSWER_COUNT = 100
-
-
-class LocaleSerializer(serializers.Serializer):
-    locale = serializers.ChoiceField(Locale.choices, default=Locale.SPANISH.value)
 
 
 class QuizAnswerSerializer(DataclassSerializer):

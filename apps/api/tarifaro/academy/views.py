@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
@@ -14,12 +14,13 @@ from tarifaro.academy.serializers import (
     CertificateUploadSerializer,
     CourseDetailSerializer,
     GuideDetailSerializer,
-    LocaleSerializer,
     QuizAttemptSerializer,
     QuizQuestionSerializer,
     QuizResultSerializer,
 )
 from tarifaro.accounts.authentication import get_user
+from tarifaro.accounts.serializers import LocaleSerializer
+from tarifaro.core.file_responses import build_file_response
 from tarifaro.core.negotiation import IgnoreAcceptHeader
 from tarifaro.core.validation import validate_input
 
@@ -86,6 +87,6 @@ class CertificateFileView(APIView):
     content_negotiation_class = IgnoreAcceptHeader
 
     @extend_schema(responses={(200, "application/pdf"): bytes})
-    def get(self, request: Request, certificate_id: UUID) -> FileResponse:
+    def get(self, request: Request, certificate_id: UUID) -> HttpResponse:
         certificate = selectors.get_certificate(get_user(request), certificate_id)
-        return FileResponse(certificate.file.open(), as_attachment=True)
+        return build_file_response(certificate.file, "application/pdf", f"{certificate.id}.pdf")

@@ -10,10 +10,8 @@ from enum import IntEnum
 from typing import Any
 
 import orjson
-from asgiref.sync import async_to_sync
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
-from channels.layers import get_channel_layer
 from django.db import OperationalError
 from django.http import Http404
 from redis import RedisError
@@ -21,39 +19,16 @@ from rest_framework.exceptions import AuthenticationFailed
 
 from tarifaro.accounts.authentication import BearerAuthentication
 from tarifaro.accounts.models import Session, User
-from tarifaro.core.renderers import OrjsonRenderer
 
 logger = logging.getLogger(__name__)
 
 HEARTBEAT_INTERVAL_SECONDS = 30
-
-# Has a `type`, and may hold dataclasses.
-Message = dict[str, Any]
 
 
 class CloseCode(IntEnum):
     TRY_AGAIN_LATER = 1013
     UNAUTHORIZED = 4401
     NOT_FOUND = 4404
-
-
-def publish_message(group_name: str, message: Message) -> None:
-    publish_messages([(group_name, message)])
-
-
-@async_to_sync
-async def publish_messages(messages: list[tuple[str, Message]]) -> None:
-    """Send each message to the sockets of its group, over one Redis connection.
-
-    A Redis failure is logged, not raised: it also closes the sockets, and a client refetches
-    when it reconnects.
-    """
-    try:
-        for group_name, message in messages:
-            event = {"type": "forward.message", "text": OrjsonRenderer().render(message).decode()}
-            await get_channel_layer().group_send(group_name, event)
-    except RedisError as error:
-        logger.error("Publishing to group %s failed: %r", group_name, error)
 
 
 class AuthenticatedConsumer(AsyncJsonWebsocketConsumer):

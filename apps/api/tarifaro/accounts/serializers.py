@@ -14,20 +14,22 @@ class LowerCaseEmailField(serializers.EmailField):
         return super().to_internal_value(data).lower()
 
 
-class EmailCodeSerializer(serializers.Serializer):
-    email = LowerCaseEmailField(max_length=254)
+class LocaleSerializer(serializers.Serializer):
     locale = serializers.ChoiceField(Locale.choices, default=Locale.SPANISH.value)
+
+
+class EmailCodeSerializer(LocaleSerializer):
+    email = LowerCaseEmailField(max_length=254)
 
 
 class EmailSignInSerializer(EmailCodeSerializer):
     code = serializers.RegexField(r"^[0-9]{6}$")
 
 
-class SocialSignInSerializer(serializers.Serializer):
+class SocialSignInSerializer(LocaleSerializer):
     provider = serializers.ChoiceField(IdentityProvider.choices)
     id_token = serializers.CharField(max_length=8000)
     nonce = serializers.CharField(max_length=100)
-    locale = serializers.ChoiceField(Locale.choices, default=Locale.SPANISH.value)
 
 
 class TwoFactorCodeSerializer(serializers.Serializer):

@@ -2,9 +2,10 @@ from uuid import UUID
 
 from django.db.models import prefetch_related_objects
 
-from tarifaro.accounts.consumers import AuthenticatedConsumer, publish_messages
+from tarifaro.accounts.consumers import AuthenticatedConsumer
 from tarifaro.alerts.models import Alert
 from tarifaro.alerts.serializers import AlertSerializer
+from tarifaro.core.publishing import publish_messages
 
 
 class AlertConsumer(AuthenticatedConsumer):

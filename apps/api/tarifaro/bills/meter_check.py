@@ -50,7 +50,7 @@ def check_bills(
 def check_bill(
     supply: Supply, bill: Bill, series: HourlySeries, prices: PriceSnapshot
 ) -> BillMeterCheck | None:
-    """Return None if the readings do not cover enough of the period to tell."""
+    """Return None if the readings do not cover the period."""
     billed_kwh = float(bill.energy_kwh)
     totals_kwh = [
         sum_days(series, first_day, bill.period_end, supply.zone.time_zone)

@@ -23,13 +23,12 @@ from tarifaro.bills.serializers import (
     BillSerializer,
     BillUpdateSerializer,
 )
+from tarifaro.core.file_responses import PRIVATE_HEADERS, build_file_response
 from tarifaro.core.negotiation import IgnoreAcceptHeader
 from tarifaro.core.validation import validate_input
 from tarifaro.supplies.models import Supply
 from tarifaro.supplies.selectors import get_supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
-
-PRIVATE_HEADERS = {"Cache-Control": "private, no-store"}
 
 
 def serialize_bills(supply: Supply, bills: list[Bill]) -> Any:
@@ -88,10 +87,9 @@ class BillFileView(APIView):
     def get(self, request: Request, bill_id: UUID) -> HttpResponse:
         """Download the uploaded file, unchanged."""
         bill = get_bill(get_user(request), bill_id)
-        if not bill.file:
+        if bill.file_name is None:
             raise Http404
-        headers = {"Content-Disposition": f'attachment; filename="{bill.file_name}"'}
-        return HttpResponse(bill.read_file(), bill.content_type, headers=PRIVATE_HEADERS | headers)
+        return build_file_response(bill.file, bill.content_type, bill.file_name)
 
 
 class BillPageView(APIView):

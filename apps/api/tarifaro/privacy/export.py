@@ -53,7 +53,7 @@ def write_export(user: User, output: IO[bytes], now: datetime) -> None:
 
 
 def write_json(archive: DatedArchive, rows: QuerySet) -> None:
-    """Write an array one row at a time: an inverter stores 100,000 readings a year."""
+    """Write an array with one row per line."""
     options = rows.model._meta
     field_names = [field.attname for field in options.concrete_fields if not is_secret(field)]
     encode_default = JSONEncoder().default

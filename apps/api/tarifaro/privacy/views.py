@@ -12,6 +12,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from tarifaro.accounts.authentication import get_user
+from tarifaro.core.file_responses import build_attachment_headers
 from tarifaro.core.negotiation import IgnoreAcceptHeader
 from tarifaro.privacy.deletion import request_deletion
 from tarifaro.privacy.export import write_export
@@ -30,10 +31,8 @@ class ExportView(APIView):
             archive = cleanup.enter_context(tempfile.TemporaryFile())
             write_export(get_user(request), archive, timezone.now())
             cleanup.pop_all()
-        headers = {
-            "Content-Disposition": 'attachment; filename="tarifaro.zip"',
+        headers = build_attachment_headers("tarifaro.zip") | {
             "Content-Length": str(archive.tell()),
-            "Cache-Control": "no-store",
             # Keeps GZipMiddleware from compressing the archive again.
             "Content-Encoding": "identity",
         }

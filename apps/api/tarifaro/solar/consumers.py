@@ -4,7 +4,8 @@ from django.utils import timezone
 
 from tarifaro.accounts.consumers import AuthenticatedConsumer
 from tarifaro.core.queueing import queue_on_commit
-from tarifaro.solar.live.services import build_group_name, filter_due_link
+from tarifaro.solar.live.polling import filter_due_link
+from tarifaro.solar.live.readings import build_group_name
 from tarifaro.solar.tasks import poll_inverter
 from tarifaro.supplies.selectors import get_electricity_supply
 

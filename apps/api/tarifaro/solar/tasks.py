@@ -4,7 +4,7 @@ from celery import shared_task
 from django.utils import timezone
 
 from tarifaro.accounts.consumers import HEARTBEAT_INTERVAL_SECONDS
-from tarifaro.solar.live.services import poll_if_due
+from tarifaro.solar.live.polling import poll_if_due
 
 
 # An open screen requests the poll again on each heartbeat, so a delayed task can be dropped.

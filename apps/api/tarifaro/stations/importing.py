@@ -8,16 +8,13 @@ from tarifaro.core.errors import ApplicationError
 from tarifaro.stations.models import (
     ANY_CONNECTOR,
     MAX_EXTERNAL_ID_LENGTH,
-    MAX_LAT,
-    MAX_LON,
-    MIN_LAT,
-    MIN_LON,
     Station,
     StationProduct,
 )
 from tarifaro.stations.parsing.chargers import parse_charger_file
 from tarifaro.stations.parsing.fuel import parse_fuel_file
 from tarifaro.stations.records import Publication, StationRecord
+from tarifaro.supplies.models import SPAIN_LATITUDE_RANGE, SPAIN_LONGITUDE_RANGE
 
 BATCH_SIZE = 500
 # An id is a path segment of the API.
@@ -100,7 +97,9 @@ def delete_absent_stations(kind: str, stations: list[Station]) -> int:
 
 
 def is_in_spain(record: StationRecord) -> bool:
-    return MIN_LAT <= record.lat <= MAX_LAT and MIN_LON <= record.lon <= MAX_LON
+    south, north = SPAIN_LATITUDE_RANGE
+    west, east = SPAIN_LONGITUDE_RANGE
+    return south <= record.lat <= north and west <= record.lon <= east
 
 
 def build_station(record: StationRecord, province_code: str) -> Station:

@@ -4,10 +4,8 @@ from django.db import models
 from tarifaro.core.constraints import build_range_constraint
 from tarifaro.core.models import UuidModel, list_choices
 from tarifaro.stations.records import StationKind
+from tarifaro.supplies.models import SPAIN_LATITUDE_RANGE, SPAIN_LONGITUDE_RANGE
 
-# Spain, from the Canary Islands to Menorca.
-MIN_LAT, MAX_LAT = 27, 44
-MIN_LON, MAX_LON = -19, 5
 MAX_EXTERNAL_ID_LENGTH = 64
 ANY_CONNECTOR = "any"
 
@@ -34,8 +32,8 @@ class Station(models.Model):
     class Meta:
         constraints = [
             models.UniqueConstraint(name="station_is_unique", fields=["kind", "external_id"]),
-            build_range_constraint("lat", MIN_LAT, MAX_LAT),
-            build_range_constraint("lon", MIN_LON, MAX_LON),
+            build_range_constraint("lat", *SPAIN_LATITUDE_RANGE),
+            build_range_constraint("lon", *SPAIN_LONGITUDE_RANGE),
         ]
 
     def __str__(self) -> str:

@@ -4,7 +4,7 @@ from django.contrib import admin
 from django.http import HttpRequest
 from django.utils import timezone
 
-from tarifaro.academy.admin import WIDE_TEXT_FIELDS
+from tarifaro.core.admin_forms import WIDE_TEXT_FIELDS
 from tarifaro.support.models import FaqEntry, SupportTicket
 from tarifaro.support.tickets import answer_ticket
 

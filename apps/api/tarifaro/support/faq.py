@@ -1,11 +1,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db import transaction
-
 from tarifaro.academy.models import LinkedScreen
 from tarifaro.academy.texts import get_text
-from tarifaro.core.content import parse_document, pop_tables, save_table
 from tarifaro.support.models import FaqCategory, FaqEntry
 from tarifaro.support.search.queries import list_lexemes, list_matches
 from tarifaro.support.search.ranking import rank_matches
@@ -49,12 +46,3 @@ def search_entries(query: str, locale: str) -> list[FaqEntry]:
     entry_ids = rank_matches(lexemes, matches, FaqEntry.objects.count())[:MAX_RESULT_COUNT]
     entries = FaqEntry.objects.filter(id__in=entry_ids)
     return sorted(entries, key=lambda entry: entry_ids.index(entry.id))
-
-
-@transaction.atomic
-def import_faq(content: bytes) -> int:
-    """Save the entries of a TOML file and return their count. Deletes nothing."""
-    tables = pop_tables(parse_document(content, {"entries"}), "entries")
-    for table in tables:
-        save_table(FaqEntry, table)
-    return len(tables)

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from tarifaro.academy.serializers import LocaleSerializer
+from tarifaro.accounts.serializers import LocaleSerializer
 from tarifaro.core.serializers import ResultSerializer
 from tarifaro.support.faq import FaqAnswer
 from tarifaro.support.models import SupportTicket

@@ -1,8 +1,13 @@
+import json
+
 import pytest
 from django.core.management import call_command
+from hypothesis import given
+from hypothesis import strategies as st
 
+from tarifaro.academy.importing import import_academy
 from tarifaro.academy.models import Guide, Lesson, LessonCompletion
-from tarifaro.academy.services import complete_lesson, import_academy
+from tarifaro.academy.services import complete_lesson
 from tarifaro.core.content import ContentError
 
 pytestmark = pytest.mark.django_db
@@ -81,3 +86,10 @@ def test_invalid_file_stores_nothing():
         import_academy(f'{GUIDE}[[guides]]\nslug = "empty"'.encode())
 
     assert not Guide.objects.exists()
+
+
+@given(st.text(st.characters(exclude_categories=["Cc", "Cs"]), min_size=1, max_size=80))
+def test_any_printable_title_is_stored_as_written(title):
+    import_academy(GUIDE.replace('"Guía"', json.dumps(title, ensure_ascii=False)).encode())
+
+    assert Guide.objects.get().title_es == title

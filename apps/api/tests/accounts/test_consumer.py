@@ -7,8 +7,9 @@ from django.http import Http404
 from redis import RedisError
 
 from tarifaro.accounts import consumers
-from tarifaro.accounts.consumers import AuthenticatedConsumer, publish_message
+from tarifaro.accounts.consumers import AuthenticatedConsumer
 from tarifaro.accounts.sessions import create_session, revoke_session
+from tarifaro.core.publishing import publish_message
 from tests.factories import NOW
 from tests.sockets import open_socket
 

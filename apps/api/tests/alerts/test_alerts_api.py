@@ -30,7 +30,7 @@ def test_list_query_count_is_constant(client, user, django_assert_num_queries):
 @pytest.mark.parametrize(
     ("valid_to", "expected"), [(None, False), (date(2027, 1, 8), False), (date(2027, 1, 7), True)]
 )
-def test_alert_tells_whether_its_offer_has_ended(client, user, valid_to, expected):
+def test_alert_reports_whether_its_offer_has_ended(client, user, valid_to, expected):
     AlertFactory(supply__user=user, tariff__valid_to=valid_to)
 
     assert list_field(client, "has_offer_ended") == [expected]

@@ -55,8 +55,8 @@ Puede consultar el precio voluntario para el pequeño consumidor (PVPC) y los re
 del bono social en la web del ministerio. Para reclamar, llame al 900 000 000.
 """
 PHOTO_SIZE = (3024, 4032)
-# The EXIF orientation of an image that is stored turned 90 degrees counter-clockwise.
-TURNED_ORIENTATION = 6
+# The EXIF orientation of an image that is stored rotated 90 degrees counter-clockwise.
+ROTATED_ORIENTATION = 6
 
 
 def build_qr_text(**overrides):

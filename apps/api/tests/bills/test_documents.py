@@ -5,7 +5,7 @@ from tarifaro.bills.documents.preprocessing import find_line_angle
 from tests.bills.builders import (
     LAYOUTS,
     LEGAL_NOTICE,
-    TURNED_ORIENTATION,
+    ROTATED_ORIENTATION,
     build_photo,
     build_qr_text,
     build_scanned_pdf,
@@ -40,7 +40,7 @@ def test_scanned_pdf_is_recognized(recognize_file, layout_name):
 @pytest.mark.parametrize(
     ("layout_name", "rotation"),
     [
-        ("iberdrola", {"turn_degrees": 90, "orientation": TURNED_ORIENTATION}),
+        ("iberdrola", {"turn_degrees": 90, "orientation": ROTATED_ORIENTATION}),
         ("endesa", {"turn_degrees": 180, "skew_degrees": -7}),
         ("naturgy", {"turn_degrees": 270}),
     ],

@@ -56,7 +56,7 @@ def test_power_price_without_its_decimal_point_stays_blank():
 
 
 @pytest.mark.parametrize(("subtotal", "expected"), [("16.56", False), ("17.11", True)])
-def test_power_subtotal_tells_whether_the_start_date_is_billed(subtotal, expected):
+def test_power_subtotal_determines_whether_the_start_date_is_billed(subtotal, expected):
     assert read_qr(impPot=subtotal).includes_start_day is expected
 
 

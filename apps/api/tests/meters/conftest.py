@@ -4,7 +4,7 @@ import pytest
 
 from tarifaro.meters.tasks import run_due_meter_links
 from tests.factories import SupplyFactory
-from tests.meters.support import RecordingDatadis, create_linked_supply
+from tests.meters.builders import RecordingDatadis, create_linked_supply
 
 
 @pytest.fixture

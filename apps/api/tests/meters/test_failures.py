@@ -7,7 +7,7 @@ from django.core.management import call_command
 
 from tarifaro.consumption.services import store_hours
 from tests.factories import SupplyFactory
-from tests.meters.support import (
+from tests.meters.builders import (
     CONSUMPTION,
     HOLDER_NIF,
     build_hours,

@@ -4,7 +4,7 @@ from datetime import date
 
 from tarifaro.bills.models import Bill
 from tests.factories import TariffFactory
-from tests.meters.support import build_hours, get_meter_state
+from tests.meters.builders import build_hours, get_meter_state
 
 
 def test_first_sync_reads_24_months_newest_first(datadis, meter, run_scheduler):

@@ -6,7 +6,7 @@ from django.db import connection
 from dev.fakes.datadis.supplies import FakeAuthorization, FakeSupply
 from tarifaro.meters.models import MeterLink
 from tests.factories import SupplyFactory, build_cups, create_client, get_error_code
-from tests.meters.support import HOLDER_NIF, get_meter_state, get_outcome
+from tests.meters.builders import HOLDER_NIF, get_meter_state, get_outcome
 
 pytestmark = pytest.mark.usefixtures("datadis", "short_history")
 

@@ -10,7 +10,7 @@ from tarifaro.meters.datadis import parsing
 from tarifaro.meters.datadis.hours import parse_hours
 from tarifaro.pricing.zones import CANARIES, MADRID, MAINLAND
 from tests.factories import build_cups
-from tests.meters.support import HOLDER_NIF, build_hours
+from tests.meters.builders import HOLDER_NIF, build_hours
 
 CUPS = build_cups(1)
 

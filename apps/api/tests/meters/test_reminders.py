@@ -5,7 +5,7 @@ import pytest
 
 from tarifaro.meters.reminders import send_due_reminders
 from tests.factories import NOW
-from tests.meters.support import get_meter_state
+from tests.meters.builders import get_meter_state
 
 pytestmark = pytest.mark.usefixtures("meter")
 

@@ -10,7 +10,7 @@ from tarifaro.consumption.services import import_consumption_file
 from tarifaro.meters.models import MaximumDemand
 from tarifaro.supplies.models import Supply
 from tests.factories import NOW, SupplyFactory, build_cups, create_client
-from tests.meters.support import (
+from tests.meters.builders import (
     CONSUMPTION,
     HOLDER_NIF,
     build_hours,

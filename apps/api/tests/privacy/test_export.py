@@ -14,7 +14,7 @@ def test_json_keeps_text_and_numbers(user, download_export):
     assert (supply["alias"], supply["power_p1_kw"]) == ('=Ático "2"', 4.6)
 
 
-def test_csv_tells_the_repeated_october_hour_apart(user, download_export):
+def test_csv_distinguishes_the_repeated_october_hour(user, download_export):
     supply = SupplyFactory(user=user)
     create_hours(supply, day_count=1, end=date(2026, 10, 26))
 

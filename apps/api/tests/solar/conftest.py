@@ -1,8 +1,8 @@
 import pytest
 
 from tests.factories import SupplyFactory, TariffFactory
-from tests.solar.clouds import SOLAX_CREDENTIALS, build_solax_body
 from tests.solar.installations import INSTALLATION
+from tests.solar.maker_mocks import SOLAX_CREDENTIALS, build_solax_body
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ from tarifaro.accounts.sessions import create_session
 from tarifaro.solar.tasks import poll_inverter
 from tests.factories import NOW, UserFactory
 from tests.sockets import open_socket
-from tests.solar.clouds import build_solax_body
+from tests.solar.maker_mocks import build_solax_body
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -10,7 +10,7 @@ from tarifaro.solar.inverters.protocol import (
     PowerFlows,
 )
 from tests.factories import NOW
-from tests.solar.clouds import HUAWEI_CREDENTIALS, build_huawei_body, mock_huawei
+from tests.solar.maker_mocks import HUAWEI_CREDENTIALS, build_huawei_body, mock_huawei
 
 INVERTER = (38, {"mppt_power": 3.2, "active_power": 3.1, "run_state": 1})
 POWER_SENSOR = (47, {"active_power": 2400})

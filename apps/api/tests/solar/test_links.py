@@ -4,7 +4,7 @@ from django.db import connection
 
 from tarifaro.solar.models import SolarLink, SolarReading
 from tests.factories import SupplyFactory, UserFactory, create_client, get_error_code
-from tests.solar.clouds import HUAWEI_CREDENTIALS, SOLAX_REFUSAL
+from tests.solar.maker_mocks import HUAWEI_CREDENTIALS, SOLAX_REFUSAL
 
 
 def test_linked_inverter_fills_all_four_values(client, supply, post_link):

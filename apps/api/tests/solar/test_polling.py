@@ -4,11 +4,11 @@ import httpx
 import pytest
 
 from tarifaro.consumption.models import Source
+from tarifaro.solar.live.polling import poll_if_due
 from tarifaro.solar.live.selectors import get_solar_live
-from tarifaro.solar.live.services import poll_if_due
 from tarifaro.solar.models import SolarLink
 from tests.factories import NOW, create_hours
-from tests.solar.clouds import SOLAX_REFUSAL, build_solax_body
+from tests.solar.maker_mocks import SOLAX_REFUSAL, build_solax_body
 
 
 @pytest.fixture

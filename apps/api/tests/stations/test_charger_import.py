@@ -13,7 +13,7 @@ pytestmark = pytest.mark.django_db
 FILE = b"".join(generate_charger_file([build_site(site_id="B2")]))
 
 
-def test_an_imported_site_is_served_with_its_connectors_grouped_in_kw(client):
+def test_imported_site_is_served_with_its_connectors_grouped_in_kw(client):
     connectors = [("iec62196T2", 22170.0), ("iec62196T2COMBO", 150000.0), ("iec62196T2", 22170.0)]
 
     import_sites(build_site(connectors=connectors))
@@ -38,27 +38,27 @@ def test_an_imported_site_is_served_with_its_connectors_grouped_in_kw(client):
     }
 
 
-def test_a_postcode_regains_its_leading_zero():
+def test_postcode_regains_its_leading_zero():
     import_sites(build_site(postcode="7011"))
 
     assert Station.objects.get().postcode == "07011"
 
 
 @pytest.mark.parametrize("name", ["21XP22T3AAAAA00001", "MU-Playa-002", ""])
-def test_a_site_named_by_a_serial_number_takes_its_operators_name(name):
+def test_site_named_by_a_serial_number_takes_its_operators_name(name):
     import_sites(build_site(name=name))
 
     assert Station.objects.get().name == "Voltia"
 
 
 @pytest.mark.parametrize("power_w", [60.0, 1_000_000.0, ""])
-def test_an_implausible_power_is_unknown(power_w):
+def test_implausible_power_is_unknown(power_w):
     import_sites(build_site(connectors=[("chademo", power_w)]))
 
     assert Station.objects.get().connectors == [{"type": "chademo", "power_kw": None, "count": 1}]
 
 
-def test_a_rare_connector_has_the_type_other():
+def test_rare_connector_has_the_type_other():
     import_sites(build_site(connectors=[("iec62196T3A", 3700.0)]))
 
     assert Station.objects.get().connectors == [{"type": "other", "power_kw": 3.7, "count": 1}]
@@ -79,7 +79,7 @@ def test_importing_twice_changes_nothing():
     assert list(Station.objects.values()) == expected
 
 
-def test_a_site_that_leaves_the_file_is_removed():
+def test_site_that_leaves_the_file_is_removed():
     import_sites(build_site())
 
     import_charger_file(BytesIO(FILE))
@@ -97,7 +97,7 @@ def test_a_site_that_leaves_the_file_is_removed():
     ],
     ids=["truncated", "entity", "naive time", "html"],
 )
-def test_a_refused_file_keeps_the_previous_data(content, expected_code):
+def test_refused_file_keeps_the_previous_data(content, expected_code):
     import_sites(build_site())
 
     with pytest.raises(ApplicationError) as error:

@@ -24,7 +24,7 @@ def test_nothing_is_downloaded_without_a_url(respx_mock):
     assert respx_mock.calls.call_count == 0
 
 
-def test_the_fuel_task_imports_the_json_file(settings, respx_mock):
+def test_fuel_task_imports_the_json_file(settings, respx_mock):
     settings.FUEL_PRICES_URL = URL
     route = respx_mock.get(URL, headers={"Accept": "application/json"})
     route.respond(content=build_fuel_file([build_fuel_row({})]))
@@ -34,7 +34,7 @@ def test_the_fuel_task_imports_the_json_file(settings, respx_mock):
     assert Station.objects.get().name == "Petrofaro"
 
 
-def test_the_charger_task_imports_the_xml_file(settings, respx_mock):
+def test_charger_task_imports_the_xml_file(settings, respx_mock):
     settings.CHARGERS_URL = URL
     respx_mock.get(URL).respond(content=CHARGER_FILE)
 
@@ -46,7 +46,7 @@ def test_the_charger_task_imports_the_xml_file(settings, respx_mock):
 @pytest.mark.parametrize(
     "outcome", [httpx.Response(502), httpx.Response(200, text="<html/>"), httpx.ReadTimeout]
 )
-def test_a_failed_download_is_logged_and_keeps_the_data(settings, respx_mock, caplog, outcome):
+def test_failed_download_is_logged_and_keeps_the_data(settings, respx_mock, caplog, outcome):
     import_sites(build_site())
     settings.CHARGERS_URL = URL
     respx_mock.get(URL).mock(side_effect=[outcome])
@@ -57,7 +57,7 @@ def test_a_failed_download_is_logged_and_keeps_the_data(settings, respx_mock, ca
     assert f"Station download from {URL} failed" in caplog.text
 
 
-def test_a_response_past_the_size_limit_is_refused(settings, respx_mock, caplog, monkeypatch):
+def test_response_past_the_size_limit_is_refused(settings, respx_mock, caplog, monkeypatch):
     monkeypatch.setattr("tarifaro.stations.download.MAX_FILE_SIZE_BYTES", 100)
     settings.CHARGERS_URL = URL
     respx_mock.get(URL).respond(content=CHARGER_FILE)

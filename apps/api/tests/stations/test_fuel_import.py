@@ -16,7 +16,7 @@ def list_ids():
     return sorted(Station.objects.values_list("external_id", flat=True))
 
 
-def test_an_imported_station_is_served_with_its_address_hours_and_prices(client):
+def test_imported_station_is_served_with_its_address_hours_and_prices(client):
     import_fuel_rows({"Precio Gasoleo A": "1,789", "Horario": "L-S: 07:00-22:00"})
 
     assert client.get("/stations/fuel/1").json() == {
@@ -49,14 +49,14 @@ def test_bad_coordinates_are_skipped_and_counted(lat, lon):
 
 
 @pytest.mark.parametrize("external_id", ["1", "", "a/b", "9" * 65])
-def test_a_repeated_or_invalid_id_is_skipped_and_counted(external_id):
+def test_repeated_or_invalid_id_is_skipped_and_counted(external_id):
     report = import_fuel_rows({}, {"IDEESS": external_id})
 
     assert (list_ids(), report.bad_id_count) == (["1"], 1)
 
 
 @pytest.mark.parametrize("price", ["0,000", "-1,5", "1789", "n/d"])
-def test_an_impossible_price_counts_as_not_sold(price):
+def test_impossible_price_counts_as_not_sold(price):
     import_fuel_rows({"Precio Gasoleo A": price})
 
     assert Station.objects.get().prices == [{"fuel": "gasoline_95", "price_eur": 1.599}]
@@ -71,7 +71,7 @@ def test_importing_twice_changes_nothing():
     assert list(Station.objects.order_by("id").values()) == expected
 
 
-def test_a_later_file_updates_the_prices():
+def test_later_file_updates_the_prices():
     import_fuel_rows({"Precio Gasoleo A": "1,789"})
 
     import_fuel_rows({"Precio Gasolina 95 E5": "1,649"})
@@ -79,7 +79,7 @@ def test_a_later_file_updates_the_prices():
     assert list(StationProduct.objects.values_list("product", "value")) == [("gasoline_95", 1.649)]
 
 
-def test_a_national_file_removes_every_station_that_it_lacks():
+def test_national_file_removes_every_station_that_it_lacks():
     import_fuel_rows({}, {"IDProvincia": "39"}, {"IDProvincia": "52"})
 
     import_fuel_rows({}, {"IDProvincia": "39"})
@@ -87,7 +87,7 @@ def test_a_national_file_removes_every_station_that_it_lacks():
     assert list_ids() == ["1", "2"]
 
 
-def test_a_provincial_file_replaces_only_its_province():
+def test_provincial_file_replaces_only_its_province():
     import_fuel_rows({}, {"IDProvincia": "39"})
 
     import_fuel_rows({"IDEESS": "3", "IDProvincia": "39"})
@@ -95,7 +95,7 @@ def test_a_provincial_file_replaces_only_its_province():
     assert list_ids() == ["1", "3"]
 
 
-def test_a_fuel_file_keeps_the_chargers():
+def test_fuel_file_keeps_the_chargers():
     import_sites(build_site())
 
     import_fuel_rows({}, {"IDProvincia": "39"})
@@ -118,7 +118,7 @@ def test_a_fuel_file_keeps_the_chargers():
     ],
     ids=["html", "array", "truncated", "missing keys", "no stations", "no prices"],
 )
-def test_a_refused_file_keeps_the_previous_data(content, expected_code):
+def test_refused_file_keeps_the_previous_data(content, expected_code):
     import_fuel_rows({})
 
     with pytest.raises(ApplicationError) as error:
@@ -128,7 +128,7 @@ def test_a_refused_file_keeps_the_previous_data(content, expected_code):
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
-def test_the_command_reports_its_counts(tmp_path, capsys, encoding):
+def test_command_reports_its_counts(tmp_path, capsys, encoding):
     rows = [build_fuel_row({}), build_fuel_row({"IDEESS": "2", "Latitud": "0"})]
     path = tmp_path / "fuel.json"
     path.write_text(build_fuel_file(rows).decode(), encoding)

@@ -46,7 +46,7 @@ def test_charger_hours_are_independent_of_the_order_of_the_days(names):
     assert parse_charger_hours(text) == [OpeningHours(1, 5, ["08:30-17:30"])]
 
 
-def test_a_charger_is_closed_on_a_day_with_an_empty_interval():
+def test_charger_is_closed_on_a_day_with_an_empty_interval():
     text = "Sábado (00:00 - 23:59) Domingo (00:00 - 00:00)"
 
     assert parse_charger_hours(text) == [OpeningHours(6, 6, ["00:00-24:00"])]
@@ -68,7 +68,7 @@ def test_upper_case_text_becomes_title_case(text, expected):
     ("text", "expected"),
     [("Coruña (A)", "A Coruña"), ("Ejido, El", "El Ejido"), ("Escala (l')", "L'Escala")],
 )
-def test_a_trailing_article_moves_to_the_front(text, expected):
+def test_trailing_article_moves_to_the_front(text, expected):
     assert clean_municipality(text) == expected
 
 
@@ -77,7 +77,7 @@ def test_decomposed_accents_are_composed():
 
 
 @given(st.integers(100, 30_000))
-def test_a_price_keeps_its_three_decimals(thousandths):
+def test_price_keeps_its_three_decimals(thousandths):
     text = f"{thousandths // 1000},{thousandths % 1000:03}"
 
     record = parse_fuel_row({"Precio Gasolina 95 E5": text})

@@ -26,17 +26,14 @@ def run_command(command: str, page_index: str = "0") -> bytes:
     document = Pdf(content) if b"%PDF-" in content[:PDF_HEADER_WINDOW] else Photo(content)
     if command == "inspect":
         return json.dumps(asdict(inspect_document(document))).encode()
-
-    image = document.render_page(int(page_index))
     if command == "recognize":
         # pytesseract imports pandas, which would take longer than either of the other commands.
         from tarifaro.bills.documents.recognition import recognize_text
 
-        return recognize_text(image).encode()
+        return recognize_text(document.render_page(int(page_index))).encode()
 
-    image.thumbnail((PREVIEW_SIZE_PIXELS, PREVIEW_SIZE_PIXELS))
     output = io.BytesIO()
-    image.save(output, "JPEG", quality=80)
+    document.render_page(int(page_index), PREVIEW_SIZE_PIXELS).save(output, "JPEG", quality=80)
     return output.getvalue()
 
 

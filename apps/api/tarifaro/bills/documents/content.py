@@ -1,8 +1,8 @@
 from dataclasses import dataclass
 
 from tarifaro.core.errors import ApplicationError
+from tarifaro.core.tables.limits import MAX_SIZE_MB
 
-MAX_SIZE_MB = 20
 MAX_PAGE_COUNT = 30
 MAX_MEGAPIXELS = 50
 # Later pages are searched for links and a text layer, but are not rendered to be read.

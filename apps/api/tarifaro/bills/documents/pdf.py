@@ -42,9 +42,9 @@ class Pdf:
     def is_photographic(self) -> bool:
         return not any(map(count_characters, self.text_pages))
 
-    def render_page(self, page_index: int) -> Image.Image:
+    def render_page(self, page_index: int, size_pixels: int = RENDER_SIZE_PIXELS) -> Image.Image:
         page = self.pages[page_index]
-        return page.render(scale=RENDER_SIZE_PIXELS / max(page.get_size())).to_pil()
+        return page.render(scale=size_pixels / max(page.get_size())).to_pil()
 
     def list_links(self) -> list[str]:
         return [url for page in self.pages for url in self.generate_page_links(page)]

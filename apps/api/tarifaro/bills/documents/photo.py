@@ -39,7 +39,9 @@ class Photo:
         except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
             raise ApplicationError("bill_file_damaged", "The image cannot be decoded.") from error
 
-    def render_page(self, page_index: int) -> Image.Image:
+    def render_page(self, page_index: int, size_pixels: int | None = None) -> Image.Image:
+        if size_pixels and max(self.image.size) > size_pixels:
+            return ImageOps.contain(self.image, (size_pixels, size_pixels))
         return self.image
 
     def list_links(self) -> list[str]:

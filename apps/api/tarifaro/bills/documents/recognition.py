@@ -28,7 +28,7 @@ class RecognizedWord(NamedTuple):
 
 def recognize_text(image: Image.Image) -> str:
     """Return the page's lines, with "?" after each number that may be misread."""
-    words = recognize_words(turn_upright(prepare_page(image)))
+    words = recognize_words(rotate_upright(prepare_page(image)))
     lines = groupby(words, key=lambda word: word.line_key)
     return "\n".join(" ".join(map(mark_uncertain_numbers, line_words)) for _, line_words in lines)
 
@@ -41,8 +41,8 @@ def mark_uncertain_numbers(word: RecognizedWord) -> str:
     return re.sub(r"\d+(?:[.,/-]\d+)*", r"\g<0>?", text)
 
 
-def turn_upright(page: Image.Image) -> Image.Image:
-    """`page` has horizontal lines, which may be upside down. A sample of them tells which."""
+def rotate_upright(page: Image.Image) -> Image.Image:
+    """`page` has horizontal lines, which may be upside down. Test a sample both ways."""
     sample = crop_densest_band(page)
     confidence = measure_confidence(sample)
     if confidence >= MIN_UPRIGHT_CONFIDENCE or confidence >= measure_confidence(sample.rotate(180)):

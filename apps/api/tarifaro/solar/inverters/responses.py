@@ -1,8 +1,10 @@
 """What the clients share: sending a request, and reading values and failures from its body."""
 
 import math
+import ssl
 from collections.abc import Iterable, Mapping
 from enum import StrEnum
+from functools import cache
 from typing import Any
 
 import httpx
@@ -33,7 +35,15 @@ def build_error(failure: Failure, message: str) -> ApplicationError:
 
 def post_json(url: str, body: dict[str, Any], headers: dict[str, str]) -> httpx.Response:
     # The makers report failures in the body, so callers ignore the HTTP status.
-    return httpx.post(url, json=body, headers=headers, timeout=TIMEOUT_SECONDS)
+    return httpx.post(
+        url, json=body, headers=headers, timeout=TIMEOUT_SECONDS, verify=get_ssl_context()
+    )
+
+
+@cache
+def get_ssl_context() -> ssl.SSLContext:
+    """httpx would otherwise load the CA certificates for every request."""
+    return httpx.create_ssl_context()
 
 
 def read_number(values: Mapping[str, Any], name: str, scale: float = 1) -> float | None:

@@ -9,9 +9,9 @@ from rest_framework.views import APIView
 
 from tarifaro.accounts.authentication import get_user
 from tarifaro.core.validation import validate_input
+from tarifaro.solar.live.links import link_inverter, unlink_inverter
 from tarifaro.solar.live.selectors import get_solar_live
 from tarifaro.solar.live.serializers import SolarLinkSerializer, SolarLiveSerializer
-from tarifaro.solar.live.services import link_inverter, unlink_inverter
 from tarifaro.solar.models import SolarLink
 from tarifaro.supplies.selectors import get_electricity_supply
 

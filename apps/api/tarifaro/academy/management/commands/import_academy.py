@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from tarifaro.academy.services import import_academy
+from tarifaro.academy.importing import import_academy
 from tarifaro.core.commands import ImportCommand
 
 

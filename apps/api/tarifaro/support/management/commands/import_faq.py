@@ -1,7 +1,7 @@
 from pathlib import Path
 
 from tarifaro.core.commands import ImportCommand
-from tarifaro.support.faq import import_faq
+from tarifaro.support.importing import import_faq
 
 
 class Command(ImportCommand):

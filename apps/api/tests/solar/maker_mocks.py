@@ -1,4 +1,4 @@
-"""Mocks of the makers' clouds, with bodies in their formats."""
+"""Mocks of the makers' APIs, with bodies in their formats."""
 
 import json
 
