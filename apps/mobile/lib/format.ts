@@ -59,9 +59,10 @@ export class Formatter {
   }
 
   /** Formats a value as the initial text of a decimal field. */
-  formatInput(value: number | null | undefined): string {
+  formatInput(value: number | null | undefined, minDecimals = 0): string {
     if (value === null || value === undefined) return "";
     return this.applyFormat(value, {
+      minimumFractionDigits: minDecimals,
       maximumFractionDigits: 8,
       useGrouping: false,
     });

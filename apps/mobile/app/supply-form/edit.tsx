@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { popToPreviousScreen } from "@/app/navigation/pop-to-previous-screen";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen/screen";
@@ -9,11 +10,11 @@ import { useSupplyQuery } from "@/lib/supply";
 import { showToast } from "@/lib/toast";
 
 import { DeleteSupplyButton } from "./_/delete-supply-button";
-import { buildFormValues } from "./_/form-values";
+import { buildFormValues, selectTariffSource } from "./_/form-values";
+import { MissingDataSection } from "./_/missing-data-section";
 import { buildUpdateBody } from "./_/request-body";
 import { SupplyForm } from "./_/supply-form";
 import { SupplySections } from "./_/supply-sections";
-import { TariffSection } from "./_/tariff-section";
 
 export function EditSupplyScreen({
   navigation,
@@ -26,12 +27,13 @@ export function EditSupplyScreen({
   const updateSupply = useApi().useMutation("patch", "/supplies/{supply_id}", {
     onSuccess: () => {
       showToast(t("supply.saved"));
-      navigation.popTo("Supply", { supplyId });
+      navigation.dispatch(popToPreviousScreen);
     },
   });
   return (
     <Screen
       title={t("supply.edit")}
+      subtitle={supplyQuery.data?.alias}
       action={
         !missingData && (
           <DeleteSupplyButton
@@ -44,7 +46,10 @@ export function EditSupplyScreen({
       <QueryState query={supplyQuery}>
         {supply => (
           <SupplyForm
-            initialValues={buildFormValues(supply, formatter)}
+            initialValues={selectTariffSource(
+              buildFormValues(supply, formatter),
+              missingData,
+            )}
             onSave={values =>
               updateSupply.mutateAsync({
                 params: { path: { supply_id: supplyId } },
@@ -52,8 +57,8 @@ export function EditSupplyScreen({
               })
             }
           >
-            {missingData && missingData !== "annual_gas_kwh" ? (
-              <TariffSection />
+            {missingData ? (
+              <MissingDataSection supply={supply} missingData={missingData} />
             ) : (
               <SupplySections />
             )}

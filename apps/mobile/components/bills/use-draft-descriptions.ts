@@ -19,14 +19,24 @@ export function useDraftDescriptions(
     return texts.length > 0 ? `${texts.join(" / ")}\u00a0${unit}` : "";
   }
 
+  function labelValues(name: "energy" | "power", values: string): string {
+    return values && t(`billImport.values.prices.${name}`, { values });
+  }
+
   const prices = [
-    formatValues(
-      [draft.energy_price_p1, draft.energy_price_p2, draft.energy_price_p3],
-      "€/kWh",
+    labelValues(
+      "energy",
+      formatValues(
+        [draft.energy_price_p1, draft.energy_price_p2, draft.energy_price_p3],
+        "€/kWh",
+      ),
     ),
-    formatValues(
-      [draft.power_price_p1, draft.power_price_p2],
-      t("billImport.values.powerUnit"),
+    labelValues(
+      "power",
+      formatValues(
+        [draft.power_price_p1, draft.power_price_p2],
+        t("billImport.values.powerUnit"),
+      ),
     ),
     formatValues([draft.fixed_daily_eur], t("billImport.values.dailyUnit")),
     formatValues(

@@ -21,9 +21,9 @@ export function UnknownCostPrompt({ missingData }: UnknownCostPromptProps) {
       title={t("consumption.unknownCost")}
       description={t(`compare.missing.${missingData}.title`)}
       onPress={() =>
-        missingData === "export_readings"
-          ? navigation.navigate("MeterLink", { supplyId })
-          : navigation.navigate("Supply", { supplyId, screen: "Compare" })
+        missingData === "export_readings" || missingData === "consumption"
+          ? navigation.navigate("Supply", { supplyId, screen: "Compare" })
+          : navigation.navigate("EditSupply", { supplyId, missingData })
       }
     />
   );

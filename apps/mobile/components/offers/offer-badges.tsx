@@ -4,6 +4,15 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import type { Schemas } from "@/lib/api/types";
 
+const BENEFIT_BADGES: Schemas["RankedOffer"]["badges"] = [
+  "current",
+  "electric_vehicle",
+  "seasonal",
+  "second_home",
+  "solar",
+  "virtual_battery",
+];
+
 type OfferBadgesProps = { offer: Schemas["RankedOffer"] };
 
 export function OfferBadges({ offer }: OfferBadgesProps) {
@@ -14,7 +23,7 @@ export function OfferBadges({ offer }: OfferBadgesProps) {
       {offer.badges.map(badge => (
         <Badge
           key={badge}
-          tone="warning"
+          tone={BENEFIT_BADGES.includes(badge) ? "success" : "warning"}
           label={t(`compare.badges.${badge}`)}
         />
       ))}

@@ -4,10 +4,14 @@ import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 
-type RecentLevelNoteProps = { offer: Schemas["RankedOffer"] };
+type RecentLevelNoteProps = {
+  offer: Schemas["RankedOffer"];
+  /** Set where the note is shown apart from the offer. */
+  isBestOffer?: boolean;
+};
 
 /** Shows an hourly-priced offer's cost at the market level of the last 90 days. */
-export function RecentLevelNote({ offer }: RecentLevelNoteProps) {
+export function RecentLevelNote({ offer, isBestOffer }: RecentLevelNoteProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   if (offer.recent_annual_eur === null) return null;
@@ -16,9 +20,12 @@ export function RecentLevelNote({ offer }: RecentLevelNoteProps) {
     <Notice
       tone={isHigher ? "warning" : "neutral"}
       icon={isHigher ? "trending-up" : "trending-down"}
-      message={t("compare.recentLevel", {
-        amount: formatter.formatEuros(offer.recent_annual_eur),
-      })}
+      message={t(
+        isBestOffer ? "compare.bestRecentLevel" : "compare.recentLevel",
+        {
+          amount: formatter.formatEuros(offer.recent_annual_eur),
+        },
+      )}
     />
   );
 }

@@ -17,6 +17,7 @@ export function Input({ isInvalid, className, ...props }: InputProps) {
       className={mergeClasses(
         "min-h-[52px] rounded-xl border bg-card px-4 font-normal text-[16px] text-foreground",
         isInvalid ? "border-destructive" : "border-input focus:border-primary",
+        props.readOnly && "bg-background text-muted-foreground",
         className,
       )}
       {...props}

@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onChange(option.value)}
           className={mergeClasses(
             "min-h-11 shrink grow items-center justify-center rounded-[11px] px-2 py-1 active:opacity-70",
-            option.value === value ? "bg-card" : "bg-transparent",
+            option.value === value ? "bg-selected" : "bg-transparent",
           )}
         >
           <Text variant="label" className="text-center">

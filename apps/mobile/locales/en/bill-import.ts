@@ -73,6 +73,7 @@ export const billImport = {
     tariff: "Prices",
     social_discount: "Social discount",
     annual_gas_kwh: "Annual consumption",
+    prices: { energy: "Energy: {{values}}", power: "Power: {{values}}" },
     noSocialDiscount: "This bill doesn't apply it",
     powerUnit: "€/kW\u00a0a\u00a0day",
     dailyUnit: "€\u00a0a\u00a0day",
@@ -83,7 +84,7 @@ export const billImport = {
     description: "The bill differs from what we had. Choose what to change.",
     olderBill: "You have a newer bill, so these details may be out of date.",
     socialDiscountHint:
-      "Afterwards, check your category and discounted kWh under “Edit supply”.",
+      "Afterwards, check your category and household under “Edit supply”.",
   },
   newSupply: {
     title: "It only needs a name",
@@ -93,7 +94,7 @@ export const billImport = {
     complete:
       "We filled in what your bill gives. Check it and complete the rest.",
     checkSocialDiscount:
-      "Your bill applies the social discount. Confirm your category and discounted kWh below.",
+      "Your bill applies the social discount. Confirm your category and household below.",
     noPrices:
       "The bill has no prices that we can use. You'll see the offers ranked, and we'll ask for your prices to work out the saving.",
   },

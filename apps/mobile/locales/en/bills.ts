@@ -33,7 +33,7 @@ export const bills = {
     penalty_end: "Exit penalty until",
     split: "Consumption by period (kWh)",
     splitHint:
-      "Optional. Peak is the dear hours; off-peak is nights and weekends.",
+      "Optional. Peak is the expensive hours; off-peak is nights and weekends.",
     contractHint:
       "Optional. If leaving has a penalty, we remind you when you compare.",
     datePlaceholder: "dd/mm/yyyy",

@@ -3,6 +3,8 @@ export const compare = {
   seeOffers: "See offers",
   recentLevel:
     "If the market stays as in the last 90 days, it would cost {{amount}} a year.",
+  bestRecentLevel:
+    "If the market stays as in the last 90 days, the best offer would cost {{amount}} a year.",
   gasBasis: "{{consumption}} a year · consumption band {{band}}",
   socialDiscountWarning:
     "Your cost includes the social discount. If you leave the regulated tariff (PVPC), you lose it.",
@@ -11,7 +13,7 @@ export const compare = {
   bestCost: "With the best offer you would pay",
   currentCost: "You now pay",
   alreadyBest:
-    "You already have the best tariff: none of these offers would cost you less.",
+    "You already have the best tariff: none of these offers would cost you less. We'll tell you if that changes.",
   basis_one: "{{count}} offer · {{hours}} hours from your meter",
   basis_other: "{{count}} offers · {{hours}} hours from your meter",
   billBasis_one: "{{count}} offer · {{consumption}} a year from your bills",
@@ -29,7 +31,7 @@ export const compare = {
     "We work out the year from {{days}} days. Twelve months give a more reliable result.",
   saves: "You save {{amount}}",
   costsMore: "{{amount}} more",
-  method: "We rank by first-year cost alone, with taxes.",
+  method: "We rank by first-year cost alone. Every amount includes taxes.",
   powerBasis: "We use your current contracted power for the whole period.",
   ratesExpired:
     "One regulated value is the last we know of, in force until {{date}}.",
@@ -104,7 +106,7 @@ export const compare = {
     consumption: {
       title: "We need your consumption to compare",
       message:
-        "We need a bill, or a file with at least 30 days of hourly consumption.",
+        "One bill is enough. So are 30 days of hourly consumption, from your meter or a file.",
     },
     current_tariff: {
       title: "Tell us your tariff to see the saving",
@@ -114,7 +116,7 @@ export const compare = {
     current_surplus_price: {
       title: "We need your surplus price",
       message:
-        "We don't know what you're paid for it. Add it under “My prices” to see the saving.",
+        "We don't know what you're paid for it. Copy it from your bill to see the saving.",
       action: "Add the price",
     },
     export_readings: {

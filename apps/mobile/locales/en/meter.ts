@@ -24,7 +24,7 @@ export const meter = {
   unconfigured: {
     title: "Connection not available",
     message:
-      "This Tarifaro server is not connected to Datadis, so it cannot read your meter. You can import your distributor's consumption file: the result is the same.",
+      "This Tarifaro server is not connected to Datadis, so it can't read your meter. You can import your distributor's consumption file: the result is the same.",
   },
   introduction: {
     title: "Your real consumption, up to date",
@@ -62,7 +62,7 @@ export const meter = {
   },
   problems: {
     authorization_missing:
-      "We cannot see your authorisation yet. Check that the NIF and the end date are exactly those above, and that you signed in with the ID number ending in {{suffix}}.",
+      "We can't see your authorisation yet. Check that the NIF and the end date are exactly those above, and that you signed in with the ID number ending in {{suffix}}.",
     cups_not_authorized:
       "We can see your authorisation, but it does not include this supply. Add it in Datadis with the same end date.",
     supply_not_listed:
@@ -82,7 +82,7 @@ export const meter = {
     authorizedUntil: "Authorised until",
     notYet: "None yet",
     syncNow: "Sync now",
-    syncLimit: "Datadis lets us read each month once a day.",
+    syncLimit: "Datadis gives us new readings only once a day.",
   },
   revoke: {
     pending: {

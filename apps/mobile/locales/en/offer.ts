@@ -8,7 +8,7 @@ export const offer = {
   copyCode: "Copy code {{code}}",
   types: {
     fixed: "A kWh costs the same at any hour.",
-    tou: "Three prices: peak (the dearest), mid-peak and off-peak (nights, weekends and national holidays).",
+    tou: "Three prices: peak (the most expensive), mid-peak and off-peak (nights, weekends and national holidays).",
     advanced: "Some hours have a special price.",
     indexed:
       "The price follows the market and changes every hour. We use the last 12 months.",
@@ -48,10 +48,11 @@ export const offer = {
         "{{price}} in each month's {{hourCount}} hours of highest use.",
     },
   },
-  chartSummary: "Cost of each month. Touch one to see its amount.",
+  chartSummary: "Cost of each month. Tap one to see its amount.",
   series: { current_eur: "Your tariff", offer_eur: "This offer" },
   formula: "How it's worked out",
-  formulaHint: "We add up one bill per month, rounded to the cent.",
+  formulaHint:
+    "We add up one bill per month, rounded to the cent. Taxes have their own lines.",
   days: "days",
   total: "Total",
   windowTotal: "Total for {{days}}",

@@ -17,7 +17,7 @@ export const power = {
   noAdvice: {
     title: "We need to see your peaks",
     message:
-      "To recommend a power we need 30 days of meter readings, or the QR code of a recent bill with your maximum demand. Estimated consumption will not do.",
+      "To recommend a power we need 30 days of meter readings, or the QR code of a recent bill with your maximum demand. Estimated consumption won't do.",
   },
   calculator: "Try another power",
   periods: {
@@ -26,7 +26,7 @@ export const power = {
   },
   hourlyPeak: "Highest hour: {{power}}",
   maximumDemand: "Meter's peak: {{power}}",
-  annualSaving: "Saving a year",
+  annualSaving: "Annual saving",
   annualExtraCost: "Extra cost a year",
   fee: "One-off fee",
   withTaxes: "Taxes included.",
@@ -42,7 +42,7 @@ export const power = {
   belowMaximumDemand:
     "Your meter registered a short peak above this power: your power could trip.",
   hoursUnknown:
-    "Without meter readings we cannot tell for how many hours you would exceed it.",
+    "Without meter readings we can't tell for how many hours you would exceed it.",
   neverExceeded:
     "No hour in {{days}}\u00a0days would have exceeded it, though a peak of a few minutes can be higher.",
   peaks: {
@@ -50,7 +50,7 @@ export const power = {
     summary: "Highest hour: {{power}}",
     above: "Above the chosen power",
     within: "Within it",
-    hint: "The line marks the chosen power. Touch a month to see its peaks.",
+    hint: "The line marks the chosen power. Tap a month to see its peaks.",
     month: "In {{month}}: {{p1}} at peak and mid-peak hours, {{p2}} off-peak.",
   },
   howTo: {

@@ -10,7 +10,7 @@ export const prices = {
   explanation:
     "The price of the regulated tariff (PVPC), before taxes. It doesn't affect you if your prices are fixed.",
   cheapestHours: "Cheapest",
-  dearestHours: "Dearest",
+  dearestHours: "Most expensive",
   unpublished: {
     title: "No prices yet",
     today: "We don't have today's yet. Come back later.",

@@ -59,5 +59,6 @@ export const socialDiscount = {
     "Choose a reference supplier, such as Curenergía or Energía XXI.",
     "Fill in its social discount form. You need the PVPC tariff and 10 kW or less.",
     "Attach each member's DNI or NIE, your residence certificate and proof of your situation.",
+    "Once it is granted, add your new bill here and we'll include it when we compare.",
   ],
 };

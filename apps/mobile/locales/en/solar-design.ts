@@ -43,19 +43,19 @@ export const solarDesign = {
     surplusUnpaid:
       "This leaves out your surplus, because we don't know what this tariff pays for it.",
     partial:
-      "Partial data: we repeat the usage that we know to complete a year.",
+      "Partial data: we repeat the consumption that we know to complete a year.",
   },
   energy: {
     title: "Your energy over a year",
     hint: "Self-consumption is the share of the production that stays at home. The rest is surplus, which goes to the grid.",
     selfConsumption: "Self-consumption",
     surplus: "Surplus",
-    coverage: "Usage covered",
+    coverage: "Use covered",
     chartSummary: "kWh in each month. Tap one for details.",
   },
   series: {
     production_kwh: "Production",
-    consumption_kwh: "Current usage",
+    consumption_kwh: "Current consumption",
     covered_kwh: "Covered",
   },
   savings: {
@@ -81,12 +81,12 @@ export const solarDesign = {
     "An estimate with the climate of your province's capital, no shade and today's prices. It leaves out maintenance and replacing the battery or the inverter.",
   missing: {
     consumption: {
-      title: "We need your usage to simulate",
+      title: "We need your consumption to simulate",
       message:
-        "What panels save depends on when you use power. We need at least 30 days of your usage.",
+        "What panels save depends on when you use power. We need at least 30 days of your consumption.",
     },
     export_readings: {
-      title: "Your export readings are missing",
+      title: "We need your surplus to simulate",
       message:
         "You already have panels. Without knowing what you export, we can't work out what an extension would add.",
     },

@@ -27,7 +27,7 @@ export const solar = {
     "{{maker}} no longer accepts your access details, so we have stopped reading your inverter.",
   unreachable:
     "{{maker}} is not sending readings right now. We try again every 5 minutes.",
-  relink: "Link again",
+  relink: "Reconnect",
   editLink: "Change access details",
   noSupply: {
     title: "Start with your electricity supply",
@@ -38,15 +38,15 @@ export const solar = {
   noLink: {
     title: "Watch your panels live",
     message:
-      "Link your inverter, the box that runs your panels, to see what you produce, use and send to the grid. It works with Huawei, SolaX and FoxESS.",
-    action: "Link my inverter",
+      "Connect your inverter, the box that runs your panels, to see what you produce, use and send to the grid. It works with Huawei, SolaX and FoxESS.",
+    action: "Connect my inverter",
   },
   designerTeaser: {
     title: "No panels yet?",
-    description: "See what they would save with your real usage",
+    description: "See what they would save with your real consumption",
   },
   link: {
-    title: "Link your inverter",
+    title: "Connect your inverter",
     maker: "Inverter maker",
     credentials: "Access to {{maker}}",
     fields: {
@@ -61,9 +61,9 @@ export const solar = {
       "What comes before “.fusionsolar” in the portal's address, such as eu5 or region01eu5.",
     plantNameHint: "Only if the account has more than one installation.",
     privacy:
-      "We only read data and never change anything in your inverter. We keep the access details encrypted, and erase them if you unlink.",
-    submit: "Test and link",
-    done: "Inverter linked.",
+      "We only read data and never change anything in your inverter. We keep the access details encrypted, and erase them if you disconnect.",
+    submit: "Test and connect",
+    done: "Inverter connected.",
   },
   makers: {
     huawei: {
@@ -89,12 +89,12 @@ export const solar = {
     },
   },
   unlink: {
-    action: "Unlink inverter",
-    title: "Unlink the inverter?",
+    action: "Disconnect inverter",
+    title: "Disconnect the inverter?",
     message:
       "We will erase your access details from Tarifaro and from this phone, and the readings on this screen.",
-    confirm: "Unlink",
-    done: "Inverter unlinked.",
+    confirm: "Disconnect",
+    done: "Inverter disconnected.",
   },
   errors: {
     inverter_credentials_refused:

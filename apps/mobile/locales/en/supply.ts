@@ -19,13 +19,13 @@ export const supply = {
       vulnerable: "Vulnerable",
       severely_vulnerable: "Severely vulnerable",
     },
-    limit: "Discounted kWh a year",
+    household: "Which is your household?",
+    limit: "The discount covers up to {{limitKwh, number}}\u00a0kWh a year.",
     households: {
-      "1587": "One or two people.",
-      "2222": "Three people, two if one is a minor, or a minimum pension.",
-      "2698": "Four people, or three if two are minors.",
-      "4761":
-        "Five or more people, four if three are minors, or a large family.",
+      "1587": "One or two people, no minimum pension",
+      "2222": "Minimum pension, three people, or two if one is a minor",
+      "2698": "Four people, or three if two are minors",
+      "4761": "Large family, five or more people, or four if three are minors",
     },
   },
   kinds: {
@@ -37,6 +37,7 @@ export const supply = {
     kind: "Supply type",
     alias: "Name",
     aliasPlaceholder: "Home",
+    cupsName: "Supply code (CUPS)",
     cupsHint:
       "Your supply point's code. It starts with ES and is on every bill.",
     cupsFixed:
@@ -51,7 +52,7 @@ export const supply = {
     title: "Contracted power",
     description: "It's on your bill. Most homes have 3.45 to 5.75\u00a0kW.",
     p1: "Peak, P1 (kW)",
-    p1Hint: "Working days from 8:00 to midnight.",
+    p1Hint: "Peak and mid-peak hours: working days from 8:00 to midnight.",
     p2: "Off-peak, P2 (kW)",
     p2Hint: "Nights and weekends. Leave it empty if it's the same.",
   },
@@ -71,6 +72,7 @@ export const supply = {
       unknown: "Not sure",
     },
     hints: {
+      pvpc: "PVPC is the regulated electricity tariff. Its price changes every hour and we already have it, so there is nothing to type.",
       catalogue:
         "If your bill shows other prices, use “My prices” for a more accurate saving.",
       typed: "Copy them from your bill, before taxes and with every decimal.",
@@ -87,6 +89,8 @@ export const supply = {
   },
   prices: {
     hasVirtualBattery: "I have a virtual battery",
+    virtualBatteryHint:
+      "Your supplier keeps the value of leftover surplus for later bills.",
     hasPeriods: "The price depends on the hour",
     energy: "Energy (€/kWh)",
     energyP1: "Peak energy, P1 (€/kWh)",

@@ -26,7 +26,7 @@ export const weather = {
   noStation:
     "We have no temperatures for this period within 100\u00a0km of your postcode.",
   summary:
-    "The daily mean ranged from {{lowest}} to {{highest}}. Touch a day to see its values.",
+    "The daily mean ranged from {{lowest}} to {{highest}}. Tap a day to see its values.",
   legend: {
     consumption: "Daily consumption",
     temperature: "Mean temperature",

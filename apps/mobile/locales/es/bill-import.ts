@@ -77,6 +77,7 @@ export const billImport = {
     tariff: "Precios",
     social_discount: "Bono social",
     annual_gas_kwh: "Consumo anual",
+    prices: { energy: "Energía: {{values}}", power: "Potencia: {{values}}" },
     noSocialDiscount: "Esta factura no lo aplica",
     powerUnit: "€/kW\u00a0al\u00a0día",
     dailyUnit: "€\u00a0al\u00a0día",
@@ -89,7 +90,7 @@ export const billImport = {
     olderBill:
       "Tienes una factura más reciente, así que estos datos pueden estar anticuados.",
     socialDiscountHint:
-      "Después, revisa tu categoría y tus kWh con descuento en «Editar suministro».",
+      "Después, revisa tu categoría y tu hogar en «Editar suministro».",
   },
   newSupply: {
     title: "Solo falta ponerle un nombre",
@@ -99,7 +100,7 @@ export const billImport = {
     complete:
       "Hemos rellenado lo que trae tu factura. Revísalo y completa el resto.",
     checkSocialDiscount:
-      "Tu factura aplica el bono social. Confirma abajo tu categoría y tus kWh con descuento.",
+      "Tu factura aplica el bono social. Confirma abajo tu categoría y cómo es tu hogar.",
     noPrices:
       "La factura no trae unos precios que podamos usar. Verás las ofertas ordenadas y te los pediremos para calcular el ahorro.",
   },

@@ -3,6 +3,8 @@ export const compare = {
   seeOffers: "Ver ofertas",
   recentLevel:
     "Si el mercado sigue como en los últimos 90 días, costaría {{amount}} al año.",
+  bestRecentLevel:
+    "Si el mercado sigue como en los últimos 90 días, la mejor oferta costaría {{amount}} al año.",
   gasBasis: "{{consumption}} al año · tramo de consumo {{band}}",
   socialDiscountWarning:
     "Tu coste incluye el bono social. Si dejas la tarifa regulada (PVPC), lo pierdes.",
@@ -11,7 +13,7 @@ export const compare = {
   bestCost: "Con la mejor oferta pagarías",
   currentCost: "Ahora pagas",
   alreadyBest:
-    "Ya tienes la mejor tarifa: ninguna de estas ofertas te saldría más barata.",
+    "Ya tienes la mejor tarifa: ninguna de estas ofertas te saldría más barata. Te avisaremos si eso cambia.",
   basis_one: "{{count}} oferta · {{hours}} horas de tu contador",
   basis_other: "{{count}} ofertas · {{hours}} horas de tu contador",
   billBasis_one: "{{count}} oferta · {{consumption}} al año según tus facturas",
@@ -30,7 +32,8 @@ export const compare = {
     "Calculamos el año a partir de {{days}} días. Con 12 meses el resultado es más fiable.",
   saves: "Ahorras {{amount}}",
   costsMore: "{{amount}} más",
-  method: "Ordenamos solo por el coste del primer año, con impuestos.",
+  method:
+    "Ordenamos solo por el coste del primer año. Todos los importes incluyen impuestos.",
   powerBasis: "Usamos tu potencia contratada actual en todo el periodo.",
   ratesExpired:
     "Algún valor regulado es el último que conocemos, vigente hasta el {{date}}.",
@@ -105,7 +108,7 @@ export const compare = {
     consumption: {
       title: "Falta tu consumo para comparar",
       message:
-        "Necesitamos una factura o un archivo con al menos 30 días de consumo por horas.",
+        "Basta con una factura. También sirven 30 días de consumo por horas, de tu contador o de un archivo.",
     },
     current_tariff: {
       title: "Dinos tu tarifa para ver el ahorro",
@@ -115,7 +118,7 @@ export const compare = {
     current_surplus_price: {
       title: "Falta el precio de tus excedentes",
       message:
-        "No sabemos cuánto te pagan por ellos. Añádelo en «Mis precios» para ver el ahorro.",
+        "No sabemos cuánto te pagan por ellos. Cópialo de tu factura para ver el ahorro.",
       action: "Añadir el precio",
     },
     export_readings: {

@@ -15,6 +15,8 @@ export const consumption = {
       day: "Toca un día para ver sus horas.",
       month: "Media de cada hora. Toca un mes para ver sus días.",
     },
+    estimated:
+      "Es el reparto de un hogar medio. Con las lecturas de tu contador verás el tuyo.",
     summary: "Cuando más consumes es de {{start}}:00 a {{end}}:00.",
   },
   openDay: "Ver día a día",

@@ -84,7 +84,7 @@ export const meter = {
     authorizedUntil: "Autorización válida hasta",
     notYet: "Todavía ninguna",
     syncNow: "Sincronizar ahora",
-    syncLimit: "Datadis nos deja leer cada mes una vez al día.",
+    syncLimit: "Datadis solo nos da lecturas nuevas una vez al día.",
   },
   revoke: {
     pending: {

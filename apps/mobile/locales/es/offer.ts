@@ -52,7 +52,8 @@ export const offer = {
   chartSummary: "Coste de cada mes. Toca uno para ver su importe.",
   series: { current_eur: "Tu tarifa", offer_eur: "Esta oferta" },
   formula: "Así se calcula",
-  formulaHint: "Sumamos una factura por mes, redondeada al céntimo.",
+  formulaHint:
+    "Sumamos una factura por mes, redondeada al céntimo. Los impuestos van en sus propias líneas.",
   days: "días",
   total: "Total",
   windowTotal: "Total de {{days}}",

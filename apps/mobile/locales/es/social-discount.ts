@@ -58,5 +58,6 @@ export const socialDiscount = {
     "Elige una comercializadora de referencia, como Curenergía o Energía XXI.",
     "Rellena su formulario del bono social. Necesitas la tarifa PVPC y 10 kW o menos.",
     "Adjunta el DNI o NIE de cada miembro, el empadronamiento y los certificados de tu situación.",
+    "Cuando te lo concedan, añade aquí tu nueva factura y lo tendremos en cuenta al comparar.",
   ],
 };

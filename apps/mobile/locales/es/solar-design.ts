@@ -88,7 +88,7 @@ export const solarDesign = {
         "Las placas ahorran según a qué horas gastas. Necesitamos al menos 30 días de tu consumo.",
     },
     export_readings: {
-      title: "Faltan las lecturas de tus excedentes",
+      title: "Faltan tus excedentes para simular",
       message:
         "Ya tienes placas. Sin saber cuánto viertes a la red, no podemos calcular qué añadiría una ampliación.",
     },

@@ -19,13 +19,14 @@ export const supply = {
       vulnerable: "Vulnerable",
       severely_vulnerable: "Vulnerable severo",
     },
-    limit: "kWh al año con descuento",
+    household: "¿Cómo es tu hogar?",
+    limit: "El descuento cubre hasta {{limitKwh, number}}\u00a0kWh al año.",
     households: {
-      "1587": "Una o dos personas.",
-      "2222": "Tres personas, dos si una es menor, o pensión mínima.",
-      "2698": "Cuatro personas, o tres si dos son menores.",
+      "1587": "Una o dos personas, sin pensión mínima",
+      "2222": "Pensión mínima, tres personas, o dos si una es menor",
+      "2698": "Cuatro personas, o tres si dos son menores",
       "4761":
-        "Cinco o más personas, cuatro si tres son menores, o familia numerosa.",
+        "Familia numerosa, cinco o más personas, o cuatro si tres son menores",
     },
   },
   kinds: {
@@ -37,6 +38,7 @@ export const supply = {
     kind: "Tipo de suministro",
     alias: "Nombre",
     aliasPlaceholder: "Casa",
+    cupsName: "Código del suministro (CUPS)",
     cupsHint:
       "El código de tu punto de suministro. Empieza por ES y sale en cualquier factura.",
     cupsFixed:
@@ -52,7 +54,7 @@ export const supply = {
     description:
       "Sale en tu factura. Lo habitual es entre 3,45 y 5,75\u00a0kW.",
     p1: "Punta, P1 (kW)",
-    p1Hint: "Días laborables de 8 a 24 h.",
+    p1Hint: "Horas punta y llano: días laborables de 8 a 24\u00a0h.",
     p2: "Valle, P2 (kW)",
     p2Hint: "Noches y fines de semana. Déjalo vacío si es la misma.",
   },
@@ -72,6 +74,7 @@ export const supply = {
       unknown: "No la sé",
     },
     hints: {
+      pvpc: "El PVPC es la tarifa regulada de la luz. Su precio cambia cada hora y ya lo tenemos: no hace falta que lo escribas.",
       catalogue:
         "Si tu factura muestra otros precios, usa «Mis precios»: el ahorro será más exacto.",
       typed: "Cópialos de tu factura, sin impuestos y con todos los decimales.",
@@ -88,6 +91,8 @@ export const supply = {
   },
   prices: {
     hasVirtualBattery: "Tengo batería virtual",
+    virtualBatteryHint:
+      "Tu compañía guarda el valor de los excedentes que sobran para otras facturas.",
     hasPeriods: "El precio cambia según la hora",
     energy: "Energía (€/kWh)",
     energyP1: "Energía punta, P1 (€/kWh)",

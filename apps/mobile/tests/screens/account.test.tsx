@@ -1,8 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createErrorResponse } from "@/dev/in-memory-api";
-import { TOKENS } from "@/tests/support/factories";
 import { pressControl, renderApp } from "@/tests/support/render-app";
+import {
+  createUnavailableResponse,
+  SIGN_IN_ROUTES,
+} from "@/tests/support/response-factories";
 import { submitCode, submitEmail } from "@/tests/support/sign-in";
 
 async function deleteAccount(routes) {
@@ -35,8 +37,7 @@ test("the export opens in the share sheet", async () => {
 test("signing in after deleting the account shows an empty app", async () => {
   const api = await deleteAccount({
     "POST /account/deletion": null,
-    "POST /auth/email-codes": null,
-    "POST /auth/sessions": TOKENS,
+    ...SIGN_IN_ROUTES,
   });
   await screen.findByText("Hemos eliminado tu cuenta.");
   api.routes["GET /summary"] = { supplies: [] };
@@ -51,8 +52,7 @@ test("signing in after deleting the account shows an empty app", async () => {
 
 test("a failed deletion is shown in the dialog", async () => {
   await deleteAccount({
-    "POST /account/deletion": () =>
-      createErrorResponse(503, "service_unavailable"),
+    "POST /account/deletion": createUnavailableResponse,
   });
 
   expect(await screen.findByText(/no está disponible/)).toBeOnTheScreen();

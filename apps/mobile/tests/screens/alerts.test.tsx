@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { FakeNotifier } from "@/dev/fakes/notifier";
 import { FakePushGateway } from "@/dev/fakes/push-gateway";
 import { buildAlert } from "@/tests/support/account-factories";
-import { TOKENS } from "@/tests/support/factories";
 import { fillField, pressControl, renderApp } from "@/tests/support/render-app";
+import { SIGN_IN_ROUTES } from "@/tests/support/response-factories";
 import { submitCode, submitEmail } from "@/tests/support/sign-in";
 
 async function renderAlerts({
@@ -148,7 +148,7 @@ test("the notification that launched the app opens its offer", async () => {
   await renderApp({
     isSignedIn: false,
     services: { notifier },
-    routes: { "POST /auth/email-codes": null, "POST /auth/sessions": TOKENS },
+    routes: SIGN_IN_ROUTES,
   });
 
   await submitEmail();

@@ -23,9 +23,7 @@ test("an offer shows its annual cost, saving and split", async () => {
 test("too little data asks for a bill or a file instead of results", async () => {
   await openCompare({ missing_data: "consumption", window: null, results: [] });
 
-  expect(
-    await screen.findByText(/Necesitamos una factura o un archivo/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/Basta con una factura/)).toBeOnTheScreen();
 });
 
 test("a current tariff that is already the best is stated plainly", async () => {

@@ -134,3 +134,16 @@ test("a year is drawn with under 500 SVG elements", async () => {
   expect(countSvgElements()).toBeGreaterThan(50);
   expect(countSvgElements()).toBeLessThan(500);
 });
+
+test("estimated hours do not name the home's peak hour", async () => {
+  const [bucket] = buildBuckets("2026-12-01", 1, 1);
+  const clockHours = [...bucket.hourly_kwh.keys()];
+
+  await openReport({
+    buckets: [{ ...bucket, estimated_clock_hours: clockHours }],
+  });
+
+  expect(
+    await screen.findByText(/reparto de un hogar medio/),
+  ).toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { createErrorResponse } from "@/dev/in-memory-api";
+import { buildSupplySummary } from "@/tests/support/factories";
 import { pressControl, renderApp } from "@/tests/support/render-app";
+import { createUnavailableResponse } from "@/tests/support/response-factories";
 
 const EMPTY_SUMMARY = { supplies: [] };
 
@@ -17,14 +18,14 @@ test("a supply card shows the tariff, the last month's cost and the saving", asy
   await renderApp();
 
   expect(await screen.findByRole("button", { name: /Casa/ })).toHaveTextContent(
-    /Precio Único.*dic 2026.*78,40\s€.*172\s€\/año/,
+    /Precio Único.*dic\s2026.*78,40\s€.*172\s€\/año/,
   );
 });
 
 test("a failed load can be retried", async () => {
   const { api } = await renderApp({
     routes: {
-      "GET /summary": () => createErrorResponse(503, "service_unavailable"),
+      "GET /summary": createUnavailableResponse,
     },
   });
   await screen.findByText(/no está disponible/);
@@ -45,4 +46,12 @@ test("the language chosen in Account applies to text and amounts", async () => {
   await pressControl("Home", "tab");
 
   expect(await screen.findByText("€172/year")).toBeOnTheScreen();
+});
+
+test("a supply without a full month shows its annual cost", async () => {
+  const supply = buildSupplySummary({ last_month: null, last_month_eur: null });
+
+  await renderApp({ routes: { "GET /summary": { supplies: [supply] } } });
+
+  expect(await screen.findByText("912 €/año")).toBeOnTheScreen();
 });

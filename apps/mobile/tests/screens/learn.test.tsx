@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { createErrorResponse } from "@/dev/in-memory-api";
 import { buildCourse, buildLesson } from "@/tests/support/academy-factories";
 import { buildSupplySummary } from "@/tests/support/factories";
 import { pressControl, renderApp } from "@/tests/support/render-app";
+import { createUnavailableResponse } from "@/tests/support/response-factories";
 
 const COMPLETION_ROUTE = "PUT /lessons/{lesson_id}/completion";
 
@@ -54,7 +54,7 @@ test("continuing marks the lesson as read and opens the next", async () => {
 
 test("a failed completion is shown", async () => {
   await openFirstLesson({
-    [COMPLETION_ROUTE]: () => createErrorResponse(503, "service_unavailable"),
+    [COMPLETION_ROUTE]: createUnavailableResponse,
   });
 
   await pressControl("Siguiente lección");

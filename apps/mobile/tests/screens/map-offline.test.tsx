@@ -1,13 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createErrorResponse } from "@/dev/in-memory-api";
 import { unmountOncePersisted } from "@/tests/support/persisted-cache";
 import { pressControl } from "@/tests/support/render-app";
 import { getMap, renderMap } from "@/tests/support/render-map";
+import { createUnavailableResponse } from "@/tests/support/response-factories";
 import { buildArea, buildFuelStation } from "@/tests/support/station-factories";
-
-const respondUnavailable = () =>
-  createErrorResponse(503, "service_unavailable");
 
 /** The clock is never restored, because the persister's throttle needs it to be monotonic. */
 function advanceClock(minutes) {
@@ -25,7 +22,7 @@ test.each([
     await unmountOncePersisted("Petrofaro");
     advanceClock(minutes);
 
-    await renderMap({ routes: { "GET /stations": respondUnavailable } });
+    await renderMap({ routes: { "GET /stations": createUnavailableResponse } });
 
     await screen.findByText(/No hemos podido actualizar/);
     expect(screen.getByText("Petrofaro")).toBeOnTheScreen();
@@ -44,7 +41,7 @@ test("prices that the server has not updated for hours are marked stale", async 
 test("a failed request does not list the stations of another area", async () => {
   const { api } = await renderMap();
   await screen.findByText("Petrofaro");
-  api.routes["GET /stations"] = respondUnavailable;
+  api.routes["GET /stations"] = createUnavailableResponse;
 
   fireEvent(getMap(), "boundsChange", {
     south: 41,

@@ -1,6 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createErrorResponse } from "@/dev/in-memory-api";
 import {
   buildCourse,
   buildQuestions,
@@ -9,6 +8,7 @@ import {
 } from "@/tests/support/academy-factories";
 import { unmountOncePersisted } from "@/tests/support/persisted-cache";
 import { fillField, pressControl, renderApp } from "@/tests/support/render-app";
+import { createUnavailableResponse } from "@/tests/support/response-factories";
 
 const ATTEMPT_ROUTE = "POST /courses/{course_id}/attempts";
 const CERTIFICATE = { id: "certificate-1", holder_name: "Ana Peña", score: 80 };
@@ -81,7 +81,7 @@ test("a retry starts with no answer", async () => {
 
 test("a failed request keeps the answers", async () => {
   await openCourse({
-    [ATTEMPT_ROUTE]: () => createErrorResponse(503, "service_unavailable"),
+    [ATTEMPT_ROUTE]: createUnavailableResponse,
   });
 
   await submitQuiz();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { buildOffer } from "@/tests/support/factories";
 import { fillField, pressControl } from "@/tests/support/render-app";
 import {
   buildSimulation,
@@ -7,6 +8,12 @@ import {
   openSolarTab,
 } from "@/tests/support/solar";
 
+const BEST_OFFER = buildSolarSaving({
+  offer: buildOffer({ annual_eur: 400 }),
+  baseline_eur: 678,
+  saving_eur: 278,
+  payback_years: 16.2,
+});
 const SIMULATION_ROUTE = "POST /supplies/{supply_id}/solar-simulations";
 const LIST_ROUTE = "GET /supplies/{supply_id}/solar-designs";
 const CREATE_ROUTE = "POST /supplies/{supply_id}/solar-designs";
@@ -30,7 +37,9 @@ const DESIGN = {
   calculated_at: "2027-01-08T10:00:00Z",
 };
 
-async function openDesigner(simulation = buildSimulation()) {
+async function openDesigner(
+  simulation = buildSimulation({ best_offer: BEST_OFFER }),
+) {
   const { api } = await openSolarTab({
     [SIMULATION_ROUTE]: simulation,
     [LIST_ROUTE]: [DESIGN],
@@ -86,7 +95,7 @@ test.each([
     /ya vierte energía/,
   ],
 ])("a design that %s says so", async (_description, overrides, expected) => {
-  await openDesigner(buildSimulation(overrides));
+  await openDesigner(buildSimulation({ best_offer: BEST_OFFER, ...overrides }));
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
@@ -148,4 +157,18 @@ test("a deleted design leaves the list", async () => {
   await waitFor(() =>
     expect(screen.queryByText("Simulaciones guardadas")).toBeNull(),
   );
+});
+
+test("a switch is not proposed if the current tariff stays cheaper", async () => {
+  const currentTariff = buildSolarSaving({
+    offer: buildOffer({ annual_eur: 250 }),
+    payback_years: null,
+  });
+
+  await openDesigner(
+    buildSimulation({ current_tariff: currentTariff, best_offer: BEST_OFFER }),
+  );
+
+  await screen.findByText(/no recuperas la inversión/);
+  expect(screen.queryByText(/la mejor oferta/)).toBeNull();
 });

@@ -118,7 +118,7 @@ test("a PVPC user is asked about the social discount", async () => {
   await pressControl("Buscar mi tarifa");
   await pressControl(/PVPC/);
   await pressControl("Vulnerable", "radio");
-  await pressControl("2222", "radio");
+  await pressControl(/^Pensión mínima/, "radio");
 
   expect(await saveSupply(api)).toMatchObject({
     social_discount: "vulnerable",

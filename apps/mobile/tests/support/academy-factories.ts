@@ -1,4 +1,4 @@
-export function buildLesson(fields = {}) {
+export function buildLesson(overrides = {}) {
   return {
     id: "lesson-1",
     title: "La potencia",
@@ -7,11 +7,11 @@ export function buildLesson(fields = {}) {
     blocks: [{ kind: "paragraph", lines: ["Se paga cada día."] }],
     screen: "compare",
     is_completed: false,
-    ...fields,
+    ...overrides,
   };
 }
 
-export function buildCourse(fields = {}) {
+export function buildCourse(overrides = {}) {
   return {
     id: "course-1",
     title: "Entiende tu factura",
@@ -25,7 +25,7 @@ export function buildCourse(fields = {}) {
     passing_score: 70,
     best_result: null,
     certificate: null,
-    ...fields,
+    ...overrides,
   };
 }
 
@@ -53,7 +53,7 @@ export function buildQuestions(count) {
   }));
 }
 
-export function buildQuizResult(fields = {}) {
+export function buildQuizResult(overrides = {}) {
   return {
     score: 80,
     is_passed: true,
@@ -68,6 +68,6 @@ export function buildQuizResult(fields = {}) {
         explanation: "El fin de semana es valle.",
       },
     ],
-    ...fields,
+    ...overrides,
   };
 }

@@ -54,14 +54,20 @@ export function buildFormValues(
   formatter: Formatter,
 ): BillFormValues {
   // parseAmount would read three decimals as thousands.
-  function formatAmount(value: number | null | undefined): string {
-    return formatter.formatInput(value && Number(value.toFixed(2)));
+  function formatAmount(
+    value: number | null | undefined,
+    minDecimals = 0,
+  ): string {
+    return formatter.formatInput(
+      value && Number(value.toFixed(2)),
+      minDecimals,
+    );
   }
 
   return {
     period_start: formatDateInput(source?.period_start),
     period_end: formatDateInput(source?.period_end),
-    total_eur: formatAmount(source?.total_eur),
+    total_eur: formatAmount(source?.total_eur, 2),
     energy_kwh: formatAmount(source?.energy_kwh),
     energy_p1_kwh: formatAmount(source?.energy_p1_kwh),
     energy_p2_kwh: formatAmount(source?.energy_p2_kwh),

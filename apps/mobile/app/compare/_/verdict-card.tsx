@@ -70,7 +70,7 @@ export function VerdictCard({ comparison, bestOffer }: VerdictCardProps) {
       {verdict.explanation && (
         <Text className="text-brand-foreground">{verdict.explanation}</Text>
       )}
-      <RecentLevelNote offer={bestOffer} />
+      <RecentLevelNote offer={bestOffer} isBestOffer />
       {gasYear && (
         <Text variant="caption" className="text-brand-muted">
           {t(

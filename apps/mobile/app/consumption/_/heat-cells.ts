@@ -47,9 +47,14 @@ export function groupByLevel(
   return levels;
 }
 
-export function findBusiestClockHour(cells: HeatCell[]): number {
-  const sums: number[] = [];
-  for (const { clockHour, kwh } of cells) {
+/** Returns null without a metered hour: an estimate has the standard profile's shape, not the home's. */
+export function findPeakClockHour(cells: HeatCell[]): number | null {
+  const meteredCells = cells.filter(
+    cell => cell.kwh !== null && !cell.isEstimated,
+  );
+  if (meteredCells.length === 0) return null;
+  const sums = new Array<number>(24).fill(0);
+  for (const { clockHour, kwh } of meteredCells) {
     sums[clockHour] = (sums[clockHour] ?? 0) + (kwh ?? 0);
   }
   return sums.indexOf(Math.max(...sums));

@@ -22,7 +22,7 @@ import { useFormatter } from "@/lib/format";
 import { useColors } from "@/lib/theme/use-colors";
 
 import {
-  findBusiestClockHour,
+  findPeakClockHour,
   findScaleMaximum,
   groupByLevel,
   type HeatCell,
@@ -60,11 +60,14 @@ export function HeatMap({ buckets, columns, onSelect }: HeatMapProps) {
     levelCells,
     color: getColor(level / (LEVEL_COUNT - 1)),
   }));
-  const busiestHour = findBusiestClockHour(cells);
-  const summary = t("consumption.heatMap.summary", {
-    start: busiestHour,
-    end: busiestHour + 1,
-  });
+  const peakHour = findPeakClockHour(cells);
+  const summary =
+    peakHour === null
+      ? t("consumption.heatMap.estimated")
+      : t("consumption.heatMap.summary", {
+          start: peakHour,
+          end: peakHour + 1,
+        });
 
   function renderCells(width: number) {
     const columnWidth = (width - LEFT) / buckets.length;

@@ -12,6 +12,8 @@ import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { roundSaving } from "@/lib/savings";
 
+import { CostTile } from "./cost-tile";
+
 type SupplyCardProps = { supply: Schemas["SupplySummary"] };
 
 export function SupplyCard({ supply }: SupplyCardProps) {
@@ -43,22 +45,7 @@ export function SupplyCard({ supply }: SupplyCardProps) {
       )}
       {supply.best_saving_eur !== null && (
         <View className="flex-row gap-2">
-          {supply.last_month && supply.last_month_eur !== null && (
-            <StatTile
-              label={t(
-                supply.has_estimates
-                  ? "home.estimatedMonthCost"
-                  : "home.monthCost",
-                {
-                  month: formatter.formatDate(
-                    supply.last_month,
-                    "shortMonthYear",
-                  ),
-                },
-              )}
-              value={formatter.formatEuros(supply.last_month_eur, 2)}
-            />
-          )}
+          <CostTile supply={supply} />
           {savingEur > 0 ? (
             <StatTile
               isSaving

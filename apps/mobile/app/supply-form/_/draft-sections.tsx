@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { useDraftDescriptions } from "@/components/bills/use-draft-descriptions";
 import { Button } from "@/components/ui/button";
 import { DetailRow } from "@/components/ui/detail-row";
+import { ListItem } from "@/components/ui/list-item";
 import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import type { Schemas } from "@/lib/api/types";
 
 import { AliasField } from "./alias-field";
 import { describesWholeSupply } from "./draft-values";
+import { HomeSection } from "./home-section";
 import { KindField } from "./kind-field";
 import { SupplySections } from "./supply-sections";
 
@@ -44,7 +46,7 @@ export function DraftSections({ draft }: DraftSectionsProps) {
         <AliasField />
       </Section>
       <Section title={t("billImport.newSupply.summary")}>
-        <DetailRow label="CUPS" value={draft.cups ?? ""} />
+        <DetailRow label={t("supply.form.cupsName")} value={draft.cups ?? ""} />
         <DetailRow
           label={t("supply.form.postcode")}
           value={draft.postcode ?? ""}
@@ -54,9 +56,9 @@ export function DraftSections({ draft }: DraftSectionsProps) {
           value={descriptions[quantity]}
         />
         {draft.has_usable_prices || draft.regulated_tariff_id ? (
-          <DetailRow
-            label={t("billImport.values.tariff")}
-            value={descriptions.tariff}
+          <ListItem
+            title={t("billImport.values.tariff")}
+            description={descriptions.tariff}
           />
         ) : (
           <Notice message={t("billImport.newSupply.noPrices")} />
@@ -68,6 +70,7 @@ export function DraftSections({ draft }: DraftSectionsProps) {
           onPress={() => setShowsAllFields(true)}
         />
       </Section>
+      <HomeSection />
     </>
   );
 }

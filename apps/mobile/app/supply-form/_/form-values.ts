@@ -1,5 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
 import type { Formatter } from "@/lib/format";
+import type { MissingData } from "@/lib/supply";
 
 // Fields carry the API's names, so that its validation errors map onto them.
 export const EMPTY_VALUES = {
@@ -59,14 +60,18 @@ export function buildFormValues(
     has_solar: supply.has_solar,
     has_electric_vehicle: supply.has_electric_vehicle,
   };
-  // A catalogue tariff also fills the price fields, as a starting point for corrections.
-  const prices = supply.current_prices ?? supply.current_tariff;
-  if (!prices) return values;
+  const tariff = supply.current_tariff;
+  if (!tariff) return { ...values, tariffSource: "unknown" };
+  // A catalogue tariff prefills the price fields only if they can describe its type.
+  const hasPlainPrices =
+    supply.current_prices !== null || ["fixed", "tou"].includes(tariff.type);
+  if (!hasPlainPrices) return { ...values, tariff };
+  const prices = supply.current_prices ?? tariff;
   return {
     ...values,
     tariffSource: supply.current_prices ? "typed" : "catalogue",
-    tariff: supply.current_prices ? null : supply.current_tariff,
-    hasPeriodPrices: supply.current_tariff?.type === "tou",
+    tariff: supply.current_prices ? null : tariff,
+    hasPeriodPrices: tariff.type === "tou",
     energy_price_p1: formatter.formatInput(prices.energy_price_p1),
     energy_price_p2: formatter.formatInput(prices.energy_price_p2),
     energy_price_p3: formatter.formatInput(prices.energy_price_p3),
@@ -81,4 +86,20 @@ export function buildFormValues(
     fixed_daily_eur: formatter.formatInput(prices.fixed_daily_eur || null),
     hasVirtualBattery: Boolean(prices.virtual_battery_percent),
   };
+}
+
+/** Selects the source of the tariff under which the user can enter `missingData`. */
+export function selectTariffSource(
+  values: SupplyFormValues,
+  missingData: MissingData | undefined,
+): SupplyFormValues {
+  switch (missingData) {
+    case "current_tariff":
+      return { ...values, tariffSource: "catalogue" };
+    case "current_surplus_price":
+    case "market_prices":
+      return { ...values, tariffSource: "typed" };
+    default:
+      return values;
+  }
 }

@@ -6,6 +6,7 @@ import { SwitchField } from "@/components/form/switch-field";
 
 import { DecimalField } from "./decimal-field";
 import type { SupplyFormValues } from "./form-values";
+import { SurplusFields } from "./surplus-fields";
 
 export function PriceFields() {
   const { t } = useTranslation();
@@ -54,16 +55,7 @@ export function PriceFields() {
         label={t("supply.prices.fee")}
         hint={t("supply.prices.feeHint")}
       />
-      <DecimalField
-        name="surplus_price"
-        label={t("supply.prices.surplus")}
-        hint={t("supply.prices.surplusHint")}
-      />
-      <SwitchField
-        control={control}
-        name="hasVirtualBattery"
-        label={t("supply.prices.hasVirtualBattery")}
-      />
+      <SurplusFields />
     </>
   );
 }

@@ -18,7 +18,10 @@ export function TariffSection() {
     control,
     name: ["kind", "tariffSource", "tariff"],
   });
-  const isPvpc = kind === "electricity" && tariff?.type === "regulated";
+  const isPvpc =
+    source === "catalogue" &&
+    kind === "electricity" &&
+    tariff?.type === "regulated";
   return (
     <Card>
       <ChoiceField
@@ -27,9 +30,11 @@ export function TariffSection() {
         label={t("supply.tariff.title")}
         options={t("supply.tariff.sources", { returnObjects: true })}
       />
-      <Text variant="caption">{t(`supply.tariff.hints.${source}`)}</Text>
+      <Text variant="caption">
+        {t(`supply.tariff.hints.${isPvpc ? "pvpc" : source}`)}
+      </Text>
       {source === "catalogue" && <CatalogueField />}
-      {source === "catalogue" && isPvpc && <SocialDiscountFields />}
+      {isPvpc && <SocialDiscountFields />}
       {source === "typed" &&
         (kind === "gas" ? <GasPriceFields /> : <PriceFields />)}
     </Card>

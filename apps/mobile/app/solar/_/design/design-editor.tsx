@@ -8,6 +8,7 @@ import { ErrorNotice } from "@/components/ui/error-notice";
 import { Footnote } from "@/components/ui/footnote";
 import { Notice } from "@/components/ui/notice";
 
+import { hasCheaperOffer } from "./cheaper-offer";
 import {
   buildInstallation,
   type DesignValues,
@@ -70,7 +71,9 @@ export function DesignEditor({
           <View className={resultClasses}>
             <EnergySection estimate={estimate} />
             <SavingSection estimate={estimate} basis="current_tariff" />
-            <SavingSection estimate={estimate} basis="best_offer" />
+            {hasCheaperOffer(estimate) && (
+              <SavingSection estimate={estimate} basis="best_offer" />
+            )}
           </View>
           <ErrorNotice error={saveError} />
           <Button

@@ -7,6 +7,8 @@ import type { Schemas } from "@/lib/api/types";
 import { useFormatter } from "@/lib/format";
 import { roundSaving } from "@/lib/savings";
 
+import { hasCheaperOffer } from "./cheaper-offer";
+
 type VerdictCardProps = { estimate: Schemas["SolarEstimate"] };
 
 export function VerdictCard({ estimate }: VerdictCardProps) {
@@ -40,13 +42,15 @@ export function VerdictCard({ estimate }: VerdictCardProps) {
               years: formatter.formatNumber(saving.payback_years, 1),
             })}
       </Text>
-      {saving.payback_years === null && bestOfferYears !== null && (
-        <Text className="text-brand-foreground">
-          {t("solarDesign.verdict.paysBackAfterSwitch", {
-            years: formatter.formatNumber(bestOfferYears, 1),
-          })}
-        </Text>
-      )}
+      {saving.payback_years === null &&
+        bestOfferYears !== null &&
+        hasCheaperOffer(estimate) && (
+          <Text className="text-brand-foreground">
+            {t("solarDesign.verdict.paysBackAfterSwitch", {
+              years: formatter.formatNumber(bestOfferYears, 1),
+            })}
+          </Text>
+        )}
       {saving.offer.badges.includes("surplus_price_unknown") && (
         <Text variant="caption" className="text-brand-muted">
           {t("solarDesign.verdict.surplusUnpaid")}
