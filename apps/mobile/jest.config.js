@@ -31,6 +31,11 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/tests/**/*.test.{ts,tsx}"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
+    // Timers then fire only while a test waits, so no result depends on the machine's load.
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+    },
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
     transformIgnorePatterns: [
@@ -40,6 +45,9 @@ function createProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: "100%",
+  // With a cold cache, a file's first test also transforms React Native.
   testTimeout: 120_000,
   projects: ["ios", "android"].map(createProject),
 };

@@ -7,7 +7,6 @@ jest.mock("expo-location");
 const LOCATION = { coords: { latitude: 40.4, longitude: -3.7 } };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));

@@ -20,6 +20,9 @@ function mockArchive(hash) {
   return downloadAsync;
 }
 
+// The extraction yields on a timer.
+jest.useRealTimers();
+
 test("a tile is extracted to z/x/y with the theme's palette", async () => {
   mockArchive("palette");
 

@@ -6,11 +6,7 @@ import { createConnection } from "@/tests/support/connection";
 
 let stopSubscription = () => {};
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  stopSubscription();
-  jest.useRealTimers();
-});
+afterEach(() => stopSubscription());
 
 async function subscribe(routes = {}) {
   const { connection, server } = await createConnection(routes);

@@ -1,14 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Pressable, View } from "react-native";
-
-import { QUERY_CACHE_KEY } from "@/lib/query-cache";
 
 import { renderApp } from "./render-app";
 import { buildArea, buildCharger, buildFuelStation } from "./station-factories";
-
-// The tab navigator sets state on a timer after a tab changes.
-const TAB_TRANSITION_MS = 60;
 
 /** Renders the markers as buttons, and exposes the other props to `getMap`. */
 function StubMapView({ markers, ...props }) {
@@ -53,16 +47,6 @@ export async function renderMap({
     },
   });
   fireEvent.press(await screen.findByRole("tab", { name: "Mapa" }));
-  await act(
-    () => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)),
-  );
   await screen.findByTestId("map");
   return result;
-}
-
-export async function unmountOncePersisted(text) {
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(QUERY_CACHE_KEY)).toContain(text),
-  );
-  screen.unmount();
 }

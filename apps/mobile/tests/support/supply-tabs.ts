@@ -1,18 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressControl, renderApp } from "./render-app";
 
 const CHART_WIDTH = 326;
-// The tab navigator updates its state on a timer after each change of tab.
-const TAB_TRANSITION_MS = 100;
 
 export async function openSupplyTab(tabName, routes) {
   const app = await renderApp({ routes });
   await pressControl(/Casa/);
   await pressControl(tabName, "tab");
-  await act(
-    () => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)),
-  );
   return app;
 }
 
