@@ -1,23 +1,11 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { MutationCache, QueryClient } from "@tanstack/react-query";
-import {
-  type PersistQueryClientOptions,
-  removeOldestQuery,
-} from "@tanstack/react-query-persist-client";
+import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
-export const QUERY_CACHE_KEY = "query-cache";
-// Android cannot read back an AsyncStorage value above 2 MB.
-const MAX_CACHE_LENGTH = 1_500_000;
+import { QueryPersister } from "@/lib/offline/query-persister";
 
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: QUERY_CACHE_KEY,
-    serialize: serializeCache,
-    retry: removeOldestQuery,
-  }),
+  persister: new QueryPersister(),
   maxAge: Infinity,
   // A new app version may expect other response shapes.
   buster: Constants.expoConfig?.version,
@@ -27,16 +15,6 @@ export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
       query.state.data !== undefined && query.gcTime === Infinity,
   },
 };
-
-function serializeCache(cache: unknown): string {
-  const json = JSON.stringify(cache);
-  if (json.length > MAX_CACHE_LENGTH) {
-    throw new RangeError(
-      `The cache has ${json.length} characters; the limit is ${MAX_CACHE_LENGTH}.`,
-    );
-  }
-  return json;
-}
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({

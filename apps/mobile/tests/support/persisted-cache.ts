@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { QUERY_CACHE_KEY } from "@/lib/query-cache";
+import { ROW_KEY_PREFIX } from "@/lib/offline/query-persister";
 
 /** Returns the JSON of every persisted query, as one string. */
 export async function readPersistedCache() {
   const keys = await AsyncStorage.getAllKeys();
   const entries = await AsyncStorage.multiGet(
-    keys.filter(key => key.startsWith(QUERY_CACHE_KEY)),
+    keys.filter(key => key.startsWith(ROW_KEY_PREFIX)),
   );
   return entries.map(([, json]) => json).join();
 }

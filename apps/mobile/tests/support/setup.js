@@ -34,13 +34,6 @@ jest.mock("expo-font", () => ({
 jest.mock("@shopify/flash-list", () => ({
   FlashList: require("react-native").FlatList,
 }));
-// A throttled write would land in the storage of the next test.
-jest.mock("@tanstack/query-async-storage-persister", () => ({
-  createAsyncStoragePersister: options =>
-    jest
-      .requireActual("@tanstack/query-async-storage-persister")
-      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
-}));
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction(notify => act(notify));
