@@ -8,6 +8,7 @@ import {
 } from "expo-location";
 
 import type { Locator } from "@/lib/service-types/map";
+import { addTimeout, TimeoutError } from "@/lib/timeout";
 
 const MAX_POSITION_AGE_MS = 120_000;
 const POSITION_TIMEOUT_MS = 10_000;
@@ -28,14 +29,15 @@ export const locator: Locator = {
 };
 
 /** Adds the timeout that expo-location lacks. */
-function getCurrentLocation(): Promise<LocationObject | null> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    getCurrentPositionAsync({
-      accuracy: Accuracy.Balanced,
-      mayShowUserSettingsDialog: false,
-    })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+async function getCurrentLocation(): Promise<LocationObject | null> {
+  const location = getCurrentPositionAsync({
+    accuracy: Accuracy.Balanced,
+    mayShowUserSettingsDialog: false,
   });
+  try {
+    return await addTimeout(location, POSITION_TIMEOUT_MS);
+  } catch (error) {
+    if (error instanceof TimeoutError) return null;
+    throw error;
+  }
 }

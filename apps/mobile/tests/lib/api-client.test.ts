@@ -27,8 +27,6 @@ function createApiWithExpiredToken(refreshResponse) {
   });
 }
 
-afterEach(() => jest.useRealTimers());
-
 test("concurrent 401 responses share one token refresh", async () => {
   const api = createApiWithExpiredToken(NEW_TOKENS);
   const { client } = await createClient(api.fetch);
@@ -87,11 +85,28 @@ test("a request that times out is retried exactly once", async () => {
       ),
   );
   const { client } = await createClient(fetch);
-  jest.useFakeTimers();
 
   const failure = client.GET("/account").catch(error => error);
   await jest.advanceTimersByTimeAsync(3 * TIMEOUT_MS);
 
   expect(await failure).toBeInstanceOf(UnreachableError);
   expect(fetch).toHaveBeenCalledTimes(2);
+});
+
+test("a response whose body never arrives is requested again", async () => {
+  const headers = { "Content-Type": "application/json" };
+  const fetch = jest
+    .fn()
+    .mockResolvedValueOnce({
+      status: 200,
+      headers: new Headers(headers),
+      text: () => new Promise(() => {}),
+    })
+    .mockResolvedValueOnce(new Response(JSON.stringify(ACCOUNT), { headers }));
+  const { client } = await createClient(fetch);
+
+  const result = client.GET("/account");
+  await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
+
+  expect((await result).data).toEqual(ACCOUNT);
 });
