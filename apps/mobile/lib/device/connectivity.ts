@@ -7,6 +7,8 @@ export function createConnectivity(apiUrl: string): Connectivity {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/ping`,
     reachabilityTest: async response => response.status === 204,
+    // Otherwise Android skips the probe, and stays online while the API is unreachable.
+    useNativeReachability: false,
   });
   return {
     addListener: listener =>

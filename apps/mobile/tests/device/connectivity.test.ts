@@ -6,7 +6,10 @@ test("reachability is probed on the API", () => {
   createConnectivity("http://api.test");
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: "http://api.test/ping" }),
+    expect.objectContaining({
+      reachabilityUrl: "http://api.test/ping",
+      useNativeReachability: false,
+    }),
   );
 });
 
