@@ -37,14 +37,17 @@ test("deleting all files leaves none", async () => {
   expect(await fileStore.findFile("export.zip")).toBeNull();
 });
 
-test("deleting all files removes a picker's copy", async () => {
-  const copy = new File(Paths.cache, "DocumentPicker", "bill.pdf");
-  copy.create({ intermediates: true });
+test.each(["DocumentPicker", "ImagePicker", "Print"])(
+  "deleting all files removes the copy in the %s cache",
+  async directoryName => {
+    const copy = new File(Paths.cache, directoryName, "bill.pdf");
+    copy.create({ intermediates: true });
 
-  await fileStore.deleteAllFiles();
+    await fileStore.deleteAllFiles();
 
-  expect(copy.exists).toBe(false);
-});
+    expect(copy.exists).toBe(false);
+  },
+);
 
 test("sharing passes the MIME type to the share sheet", async () => {
   await fileSharer.shareFile("file:///bill.pdf", "application/pdf");
