@@ -18,11 +18,18 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // The app encrypts only through HTTPS and the keychain.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDevelopmentRegion: "es",
+    },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Expo's template requests it, and the app draws over no other app.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
