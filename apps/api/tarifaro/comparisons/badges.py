@@ -7,7 +7,7 @@ from tarifaro.tariffs.selectors import TariffOffer
 def list_badges(offer: TariffOffer, household: Household[Scenario]) -> list[Badge]:
     supply, has_export = household.supply, household.scenario.has_export
     badges = [Badge(condition) for condition in offer.discount_conditions]
-    if offer.id == supply.current_tariff_id:
+    if offer.id == household.current_tariff_id:
         badges.append(Badge.CURRENT)
     if supply.social_discount and offer.type != TariffType.REGULATED:
         badges.append(Badge.LOSES_SOCIAL_DISCOUNT)

@@ -10,8 +10,7 @@ from tarifaro.comparisons.results import MonthCost
 from tarifaro.pricing.arrays import FloatArray
 from tarifaro.pricing.gas import GasScenario
 from tarifaro.supplies.models import Supply
-from tarifaro.tariffs.models import Tariff
-from tarifaro.tariffs.selectors import TariffOffer, load_offers
+from tarifaro.tariffs.selectors import TariffOffer, load_offer
 
 
 @dataclass(frozen=True)
@@ -29,7 +28,7 @@ class CurrentCost:
 
 def calculate_current_cost(household: Household[Scenario]) -> CurrentCost:
     scenario = household.scenario
-    offer = load_current_offer(household.supply)
+    offer = load_offer(household.current_tariff_id)
     if lacks_export_readings(household):
         return CurrentCost(offer, MissingData.EXPORT_READINGS)
     if offer is None:
@@ -61,9 +60,7 @@ def lacks_export_readings(household: Household[Scenario]) -> bool:
 
 
 def load_current_offer(supply: Supply) -> TariffOffer | None:
-    if supply.current_tariff_id is None:
-        return None
-    return next(iter(load_offers(Tariff.objects.filter(id=supply.current_tariff_id))), None)
+    return load_offer(supply.current_tariff_id)
 
 
 def find_last_complete_month(scenario: Scenario, monthly_eur: FloatArray) -> MonthCost | None:

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Generic, TypeVar
+from uuid import UUID
 
 import numpy as np
 
@@ -26,6 +27,7 @@ from tarifaro.tariffs.rates import (
     get_electricity_rates,
     get_gas_rates,
 )
+from tarifaro.tariffs.selectors import find_band_tariff_id
 
 # In order of precedence. Inverter hours are mostly daylight hours, which would bias a comparison.
 COMPARISON_SOURCES = (Source.METER, Source.BILL)
@@ -41,6 +43,7 @@ class Household(Generic[ScenarioT_co]):
     """Electricity has a `window`, and gas a `gas_year`."""
 
     supply: Supply
+    current_tariff_id: UUID | None
     scenario: ScenarioT_co
     prices: PriceSnapshot
     rates_expired_on: date | None
@@ -61,7 +64,8 @@ def load_gas_household(supply: Supply, prices: PriceSnapshot) -> Household[GasSc
         return None
     rate_table = prices.create_rate_table()
     scenario = GasScenario(gas_year.annual_kwh, get_gas_rates(rate_table, gas_year.gas_toll_band))
-    return Household(supply, scenario, prices, rate_table.expired_on, gas_year=gas_year)
+    tariff_id = find_band_tariff_id(supply.current_tariff, gas_year.gas_toll_band)
+    return Household(supply, tariff_id, scenario, prices, rate_table.expired_on, gas_year=gas_year)
 
 
 def load_gas_year(supply: Supply) -> GasYear | None:
@@ -139,7 +143,9 @@ def build_household(
         annual_kwh=round(usage.annual_import_kwh, 1),
         is_partial=usage.is_partial,
     )
-    return Household(supply, scenario, prices, rate_table.expired_on, window=window)
+    return Household(
+        supply, supply.current_tariff_id, scenario, prices, rate_table.expired_on, window=window
+    )
 
 
 def get_social_discount(supply: Supply, rate_table: RateTable) -> SocialDiscount | None:

@@ -60,6 +60,26 @@ def load_offers(tariffs: QuerySet[Tariff]) -> list[TariffOffer]:
     return [TariffOffer(*values, id=UUID(tariff_id)) for *values, tariff_id in rows]
 
 
+def load_offer(tariff_id: UUID | None) -> TariffOffer | None:
+    offers = load_offers(Tariff.objects.filter(id=tariff_id)) if tariff_id else []
+    return offers[0] if offers else None
+
+
+def find_band_tariff_id(tariff: Tariff | None, gas_toll_band: str) -> UUID | None:
+    """Return the row of `tariff` for `gas_toll_band`, which follows the consumption."""
+    if tariff is None:
+        return None
+    if tariff.gas_toll_band in ("", gas_toll_band):
+        return tariff.id
+    rows = Tariff.objects.filter(
+        supplier_id=tariff.supplier_id,
+        name=tariff.name,
+        gas_toll_band=gas_toll_band,
+        valid_from__lte=tariff.valid_from,
+    )
+    return rows.order_by("valid_from").values_list("id", flat=True).last()
+
+
 def get_logo_url(logo_name: str | None) -> str | None:
     """Return the path that LogoView serves, relative to the API's address."""
     return f"/{logo_name}" if logo_name else None

@@ -46,3 +46,20 @@ def test_typed_gas_prices_give_the_current_cost(get_comparison, update_supply):
 
     # (109.50 fixed + 600.00 energy + 18.72 tax + 6.96 rental) x 1.21
     assert get_comparison()["current_annual_eur"] == 889.57
+
+
+def test_current_tariff_is_priced_in_the_band_of_the_consumption(get_comparison, update_supply):
+    signed = TariffFactory(name="Hogar", kind="gas", gas_toll_band="rl2", fixed_monthly_eur=20)
+    TariffFactory(name="Hogar", kind="gas", gas_toll_band="rl1", supplier=signed.supplier)
+
+    update_supply(annual_gas_kwh=3000, current_tariff_id=signed.id)
+
+    assert get_comparison()["results"][-1]["saving_eur"] == 0
+
+
+def test_current_tariff_without_the_band_gives_no_saving(get_comparison, update_supply):
+    signed = TariffFactory(kind="gas", gas_toll_band="rl2")
+
+    update_supply(annual_gas_kwh=3000, current_tariff_id=signed.id)
+
+    assert get_comparison()["missing_data"] == "current_tariff"

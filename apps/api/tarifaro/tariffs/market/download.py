@@ -7,7 +7,7 @@ from datetime import date, timedelta
 import httpx
 from django.conf import settings
 
-from tarifaro.core.errors import ApplicationError
+from tarifaro.core.downloads import DOWNLOAD_ERRORS, describe_download_error
 from tarifaro.tariffs.market.parsing import SURPLUS_INDICATOR_ID
 from tarifaro.tariffs.market.services import import_price_file
 
@@ -32,8 +32,8 @@ def download_prices(start: date, end: date) -> DownloadReport:
                 try:
                     if content := download_file(client, day):
                         report.file_count += bool(import_price_file(content))
-                except (httpx.HTTPError, ApplicationError) as error:
-                    report.failures.append(f"{name} {day}: {error}")
+                except DOWNLOAD_ERRORS as error:
+                    report.failures.append(f"{name} {day}: {describe_download_error(error)}")
     return report
 
 
