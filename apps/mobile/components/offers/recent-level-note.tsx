@@ -6,7 +6,7 @@ import { useFormatter } from "@/lib/format";
 
 type RecentLevelNoteProps = {
   offer: Schemas["RankedOffer"];
-  /** Set where the note is shown apart from the offer. */
+  /** Names the best offer as the subject, where the context suggests the current tariff. */
   isBestOffer?: boolean;
 };
 

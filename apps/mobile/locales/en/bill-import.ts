@@ -66,7 +66,7 @@ export const billImport = {
     price_will_change:
       "Your prices are temporary or about to change. Add your next bill too.",
     monthly_fee_unknown:
-      "Your tariff has a monthly fee that the code doesn't give. Add it under “My prices” to see your saving.",
+      "Your tariff has a monthly fee. Add it under “My prices” to see your saving.",
   },
   values: {
     power: "Contracted power",

@@ -5,7 +5,12 @@ export const compare = {
     "If the market stays as in the last 90 days, it would cost {{amount}} a year.",
   bestRecentLevel:
     "If the market stays as in the last 90 days, the best offer would cost {{amount}} a year.",
-  gasBasis: "{{consumption}} a year · consumption band {{band}}",
+  gasBasis: "You use {{consumption}} a year",
+  gasBandMismatch: {
+    title: "Check your current tariff",
+    description:
+      "The one you chose is for another consumption band, which can change the saving.",
+  },
   socialDiscountWarning:
     "Your cost includes the social discount. If you leave the regulated tariff (PVPC), you lose it.",
   unpriced: "Offers not priced",
@@ -18,8 +23,7 @@ export const compare = {
   basis_other: "{{count}} offers · {{hours}} hours from your meter",
   billBasis_one: "{{count}} offer · {{consumption}} a year from your bills",
   billBasis_other: "{{count}} offers · {{consumption}} a year from your bills",
-  gasBillBasis:
-    "{{consumption}} a year from your bills · consumption band {{band}}",
+  gasBillBasis: "You use {{consumption}} a year, going by your bills",
   estimated: "Estimate",
   estimatedHint:
     "We spread your kWh over the hours like an average home. Your meter is more exact.",

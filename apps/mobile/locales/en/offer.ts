@@ -3,7 +3,6 @@ export const offer = {
   checkedOn: "Prices checked on {{date}}.",
   openSupplier: "See it on the supplier's website",
   noContact: "We never contact the supplier for you.",
-
   promotionNote: "Until {{date}}. It affects neither the cost nor the rank.",
   copyCode: "Copy code {{code}}",
   types: {
@@ -25,6 +24,8 @@ export const offer = {
     laterPriceUnknown: "We don't know the later price.",
     minimumTerm_one: "Minimum term of {{count}} month.",
     minimumTerm_other: "Minimum term of {{count}} months.",
+    regulatedSignUp:
+      "To get it, ask any of them, such as Curenergía or Energía XXI. They all charge the same price.",
     noMinimumTerm: "No minimum term.",
     minimumTermUnknown:
       "We don't know whether it has a minimum term: check before you sign.",

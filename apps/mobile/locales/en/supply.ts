@@ -3,11 +3,15 @@ export const supply = {
   add: "New supply",
   edit: "Edit supply",
   saved: "Changes saved.",
-
   gas: {
     annualKwh: "A year's consumption (kWh)",
     annualKwhHint:
       "It's usually on your bill. Don't multiply a winter bill. Leave it empty if you don't know.",
+    bands: {
+      rl1: "Band RL.1: up to 5,000\u00a0kWh a year",
+      rl2: "Band RL.2: 5,000 to 15,000\u00a0kWh a year",
+      rl3: "Band RL.3: 15,000 to 50,000\u00a0kWh a year",
+    },
     fixedDaily: "Fixed term (€/day)",
     fixedDailyHint: "If your bill gives it per month, use the next field.",
     fixedMonthly: "Fixed term or services (€/month)",

@@ -70,7 +70,7 @@ export const billImport = {
     price_will_change:
       "Tus precios son temporales o van a cambiar. Añade también la próxima factura.",
     monthly_fee_unknown:
-      "Tu tarifa tiene una cuota mensual que el código no detalla. Añádela en «Mis precios» para ver tu ahorro.",
+      "Tu tarifa tiene una cuota mensual. Añádela en «Mis precios» para ver tu ahorro.",
   },
   values: {
     power: "Potencia contratada",

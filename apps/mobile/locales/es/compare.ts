@@ -5,7 +5,12 @@ export const compare = {
     "Si el mercado sigue como en los últimos 90 días, costaría {{amount}} al año.",
   bestRecentLevel:
     "Si el mercado sigue como en los últimos 90 días, la mejor oferta costaría {{amount}} al año.",
-  gasBasis: "{{consumption}} al año · tramo de consumo {{band}}",
+  gasBasis: "Consumes {{consumption}} al año",
+  gasBandMismatch: {
+    title: "Revisa tu tarifa actual",
+    description:
+      "La que elegiste es de otro tramo de consumo, y eso puede cambiar el ahorro.",
+  },
   socialDiscountWarning:
     "Tu coste incluye el bono social. Si dejas la tarifa regulada (PVPC), lo pierdes.",
   unpriced: "Ofertas sin calcular",
@@ -19,8 +24,7 @@ export const compare = {
   billBasis_one: "{{count}} oferta · {{consumption}} al año según tus facturas",
   billBasis_other:
     "{{count}} ofertas · {{consumption}} al año según tus facturas",
-  gasBillBasis:
-    "{{consumption}} al año según tus facturas · tramo de consumo {{band}}",
+  gasBillBasis: "Consumes {{consumption}} al año según tus facturas",
   estimated: "Estimación",
   estimatedHint:
     "Repartimos tus kWh por horas como en un hogar medio. Con tu contador es más exacto.",

@@ -3,7 +3,6 @@ export const offer = {
   checkedOn: "Precios comprobados el {{date}}.",
   openSupplier: "Ver en la web de la compañía",
   noContact: "Nunca contactamos con la compañía por ti.",
-
   promotionNote: "Hasta el {{date}}. No cuenta en el coste ni en el orden.",
   copyCode: "Copiar código {{code}}",
   types: {
@@ -25,6 +24,8 @@ export const offer = {
     laterPriceUnknown: "No conocemos el precio posterior.",
     minimumTerm_one: "Permanencia de {{count}} mes.",
     minimumTerm_other: "Permanencia de {{count}} meses.",
+    regulatedSignUp:
+      "Para contratarla, pídela a cualquiera de ellas, como Curenergía o Energía XXI. El precio es el mismo en todas.",
     noMinimumTerm: "Sin permanencia.",
     minimumTermUnknown:
       "No sabemos si tiene permanencia: compruébalo antes de contratar.",

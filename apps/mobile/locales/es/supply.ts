@@ -3,11 +3,15 @@ export const supply = {
   add: "Nuevo suministro",
   edit: "Editar suministro",
   saved: "Cambios guardados.",
-
   gas: {
     annualKwh: "Consumo de un año (kWh)",
     annualKwhHint:
       "Suele salir en tu factura. No multipliques una de invierno. Déjalo vacío si no lo sabes.",
+    bands: {
+      rl1: "Tramo RL.1: hasta 5000\u00a0kWh al año",
+      rl2: "Tramo RL.2: de 5000 a 15.000\u00a0kWh al año",
+      rl3: "Tramo RL.3: de 15.000 a 50.000\u00a0kWh al año",
+    },
     fixedDaily: "Término fijo (€/día)",
     fixedDailyHint: "Si tu factura lo da por mes, usa el campo siguiente.",
     fixedMonthly: "Término fijo o servicios (€/mes)",

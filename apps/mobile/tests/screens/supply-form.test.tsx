@@ -125,3 +125,17 @@ test("a PVPC user is asked about the social discount", async () => {
     social_discount_limit_kwh: 2222,
   });
 });
+
+test("the rows of a gas tariff are distinguished by their band", async () => {
+  const { api } = await fillNewSupply({
+    "GET /tariffs": ["rl1", "rl2"].map(band =>
+      buildTariff({ id: band, kind: "gas", gas_toll_band: band }),
+    ),
+  });
+  await pressControl("Gas", "radio");
+  await pressControl("Buscar mi tarifa");
+
+  await pressControl(/de 5000 a 15.000/);
+
+  expect((await saveSupply(api)).current_tariff_id).toBe("rl2");
+});

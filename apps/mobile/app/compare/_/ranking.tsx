@@ -6,11 +6,10 @@ import { MissingDataPrompt } from "@/components/offers/missing-data-prompt";
 import { ListContent } from "@/components/screen/list-content";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
-import { useFormatter } from "@/lib/format";
 import { useSupply } from "@/lib/supply";
 
+import { ComparisonWarnings } from "./comparison-warnings";
 import { type Filter, filterOffers, listFiltersWithResults } from "./filters";
 import { OfferCard } from "./offer-card";
 import { RankingFooter } from "./ranking-footer";
@@ -20,7 +19,6 @@ type RankingProps = { comparison: Schemas["ComparisonResult"] };
 
 export function Ranking({ comparison }: RankingProps) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const supply = useSupply();
   const [selectedFilter, setSelectedFilter] = useState<Filter>("all");
   const filters = listFiltersWithResults(comparison.results);
@@ -43,21 +41,7 @@ export function Ranking({ comparison }: RankingProps) {
                 missingData={comparison.missing_data}
               />
             )}
-            {comparison.penalty_end && (
-              <Notice
-                tone="warning"
-                icon="lock-closed-outline"
-                message={t("compare.penalty", {
-                  date: formatter.formatDate(comparison.penalty_end),
-                })}
-              />
-            )}
-            {supply.social_discount !== "" && (
-              <Notice
-                tone="warning"
-                message={t("compare.socialDiscountWarning")}
-              />
-            )}
+            <ComparisonWarnings comparison={comparison} />
             <ChipGroup
               label={t("compare.filterLabel")}
               options={filters.map(value => ({

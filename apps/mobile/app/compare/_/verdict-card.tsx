@@ -70,16 +70,20 @@ export function VerdictCard({ comparison, bestOffer }: VerdictCardProps) {
       {verdict.explanation && (
         <Text className="text-brand-foreground">{verdict.explanation}</Text>
       )}
-      <RecentLevelNote offer={bestOffer} isBestOffer />
+      <RecentLevelNote
+        offer={bestOffer}
+        isBestOffer={!bestOffer.badges.includes("current")}
+      />
       {gasYear && (
         <Text variant="caption" className="text-brand-muted">
           {t(
             gasYear.is_from_bills ? "compare.gasBillBasis" : "compare.gasBasis",
             {
               consumption: formatter.formatQuantity(gasYear.annual_kwh, "kWh"),
-              band: gasYear.gas_toll_band.replace("rl", "RL."),
             },
           )}
+          {"\n"}
+          {t(`supply.gas.bands.${gasYear.gas_toll_band}`)}
         </Text>
       )}
       {window && (

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { HistoryProgress } from "@/components/meter/history-progress";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
-import { ListItem } from "@/components/ui/list-item";
+import { WarningLink } from "@/components/ui/warning-link";
 import { isLoadingHistory, useMeterQuery } from "@/lib/meter";
 import { useSupply } from "@/lib/supply";
 
@@ -24,15 +23,9 @@ export function MeterAttentionCard() {
   }
   if (meter.status === "linked" && !meter.link.needs_renewal) return null;
   return (
-    <Card
-      className="bg-warning-surface"
+    <WarningLink
+      title={t(`meter.attention.${meter.status}`)}
       onPress={() => navigation.navigate("MeterLink", { supplyId })}
-    >
-      <ListItem
-        leading={<Icon name="alert-circle-outline" color="warning" />}
-        title={t(`meter.attention.${meter.status}`)}
-        trailing={<Icon name="chevron-forward" color="warning" />}
-      />
-    </Card>
+    />
   );
 }

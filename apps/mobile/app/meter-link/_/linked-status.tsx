@@ -29,7 +29,7 @@ export function LinkedStatus({ supplyId, meter, link }: LinkedStatusProps) {
   const { last_sync_at: lastSyncAt, newest_reading_date: newestDate } = meter;
   const endDate =
     link.authorization_end && formatter.formatDate(link.authorization_end);
-  const facts = [
+  const details = [
     {
       title: t("meter.lastSync"),
       value: lastSyncAt && formatter.formatDateTime(lastSyncAt),
@@ -72,7 +72,7 @@ export function LinkedStatus({ supplyId, meter, link }: LinkedStatusProps) {
         />
       </EmptyState>
       <Card>
-        {facts.map(({ title, value }) => (
+        {details.map(({ title, value }) => (
           <ListItem
             key={title}
             title={title}

@@ -43,6 +43,9 @@ export function TermsSection({
   return (
     <Section title={t("offer.terms.title")}>
       <Text>{t(`offer.types.${offer.type}`)}</Text>
+      {offer.type === "regulated" && !offer.badges.includes("current") && (
+        <Notice message={t("offer.terms.regulatedSignUp")} />
+      )}
       {terms.special_price && (
         <Notice
           icon="time-outline"

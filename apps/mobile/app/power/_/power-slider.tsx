@@ -27,11 +27,11 @@ export function PowerSlider({
   const { peak_hourly_kw: peakKw, maximum_demand_kw: maximumKw } = demand;
   const formatDemand = (kw: number): string =>
     formatter.formatQuantity(kw, "kW", 2);
-  const facts = [
+  const demandLabels = [
     peakKw !== null && t("power.hourlyPeak", { power: formatDemand(peakKw) }),
     maximumKw !== null &&
       t("power.maximumDemand", { power: formatDemand(maximumKw) }),
-  ].filter(Boolean);
+  ].filter(text => text !== false);
   return (
     <View>
       <Slider
@@ -43,7 +43,13 @@ export function PowerSlider({
         step={1}
         onChange={index => onChange(options[index]?.power_kw ?? powerKw)}
       />
-      {facts.length > 0 && <Text variant="caption">{facts.join(" · ")}</Text>}
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        {demandLabels.map(text => (
+          <Text key={text} variant="caption">
+            {text}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

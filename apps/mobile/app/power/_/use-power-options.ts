@@ -8,7 +8,6 @@ import { useDebouncedValue } from "@/lib/use-debounced-value";
 import type { Powers } from "./powers";
 
 const DEBOUNCE_MS = 400;
-const TRANSIENT_GC_TIME_MS = 0;
 
 /**
  * Reads the result at every position of each slider, with the other one fixed. After the thumb
@@ -31,7 +30,7 @@ export function usePowerOptions(
     },
     {
       placeholderData: keepPreviousData,
-      gcTime: isInitial ? Infinity : TRANSIENT_GC_TIME_MS,
+      gcTime: isInitial ? Infinity : 0,
     },
   );
 }

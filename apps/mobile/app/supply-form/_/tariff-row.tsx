@@ -29,7 +29,13 @@ export function TariffRow({ tariff }: TariffRowProps) {
         <SupplierLogo name={tariff.supplier ?? ""} logoUrl={tariff.logo_url} />
       }
       title={tariff.name}
-      description={`${tariff.supplier}\n${priceText}`}
+      description={[
+        tariff.supplier,
+        tariff.gas_toll_band && t(`supply.gas.bands.${tariff.gas_toll_band}`),
+        priceText,
+      ]
+        .filter(Boolean)
+        .join("\n")}
     />
   );
 }

@@ -10,7 +10,6 @@ import { useDebouncedValue } from "@/lib/use-debounced-value";
 import { buildInstallation, type DesignValues } from "./design-form";
 
 const DEBOUNCE_DELAY_MS = 300;
-const TRANSIENT_GC_TIME_MS = 60_000;
 
 /** Simulates the form's values as they change. Only the initial result is kept for offline use. */
 export function useSimulationQuery(
@@ -30,7 +29,7 @@ export function useSimulationQuery(
     {
       enabled: !Number.isNaN(body.cost_eur),
       placeholderData: keepPreviousData,
-      gcTime: body === initialInstallation ? Infinity : TRANSIENT_GC_TIME_MS,
+      gcTime: body === initialInstallation ? Infinity : 0,
     },
   );
   useEffect(() => showFieldErrors(form, query.error), [form, query.error]);
