@@ -1,5 +1,6 @@
 """A new model goes either in SHARED_MODELS or, with one row, in `create_user_rows`."""
 
+from dataclasses import asdict
 from datetime import date
 
 from django.apps import apps
@@ -12,6 +13,7 @@ from tarifaro.alerts.models import SupplyCheck
 from tarifaro.bills.models import Bill, BillDraft
 from tarifaro.comparisons.models import Comparison
 from tarifaro.meters.models import MaximumDemand, MeterLink, MeterMonth
+from tarifaro.solar.design.results import SolarDesignSummary
 from tarifaro.solar.models import SolarDesign, SolarLink, SolarReading
 from tarifaro.stations.models import SavedPlace
 from tarifaro.support.models import SupportTicket
@@ -20,8 +22,8 @@ from tests.academy.factories import LessonFactory
 from tests.alerts.factories import AlertFactory
 from tests.factories import NOW, SupplyFactory, TariffFactory, UserFactory, create_hours
 
-# The value of every credential and hash.
-SECRET = "s3cr3t"
+# The value of every credential and hash. An authenticator key must be base32.
+SECRET = "SECRETSECRETSECR"
 SHARED_MODELS = {
     "academy.Course",
     "academy.Guide",
@@ -72,7 +74,7 @@ def create_account_rows(user):
     )
     SignInChallenge.objects.create(user=user, token_hash=f"{SECRET} {user.id}", expires_at=NOW)
     LogEntry.objects.create(user=user, action_flag=ADDITION)
-    BillDraft.objects.create(user=user, file=build_file(user))
+    BillDraft.objects.create(user=user, file=build_file(user), content_type="application/pdf")
     SavedPlace.objects.create(user=user, kind="ev", external_id="1", name="Hotel", lat=40, lon=-3)
     SupportTicket.objects.create(user=user, subject="Asunto", body="Mensaje", created_at=NOW)
 
@@ -95,6 +97,7 @@ def create_supply_rows(supply):
         supply=supply,
         period_start=date(2026, 11, 30),
         period_end=date(2026, 12, 31),
+        content_type="application/pdf",
         total_eur=80,
         energy_kwh=300,
         file=build_file(supply.user),
@@ -112,8 +115,17 @@ def create_solar_rows(supply):
         supply=supply, maker="huawei", credentials=SECRET, client_state=SECRET, polled_at=NOW
     )
     SolarReading.objects.create(link=link, ts=NOW, pv_w=900)
+    summary = SolarDesignSummary(
+        production_kwh=4800, baseline_eur=900, saving_eur=450, payback_years=10, is_best_case=False
+    )
     SolarDesign.objects.create(
-        supply=supply, kwp=3, tilt=30, azimuth=180, battery_kwh=0, results={}, calculated_at=NOW
+        supply=supply,
+        kwp=3,
+        tilt=30,
+        azimuth=180,
+        battery_kwh=0,
+        results=asdict(summary),
+        calculated_at=NOW,
     )
 
 
