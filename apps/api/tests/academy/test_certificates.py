@@ -26,6 +26,14 @@ def test_certificate_downloads_after_a_quiz_at_80(client, passed_course):
     assert (response["Content-Type"], response.getvalue()) == ("application/pdf", PDF)
 
 
+def test_certificate_is_not_cacheable(client, passed_course):
+    certificate_id = upload_certificate(client, passed_course).json()["id"]
+
+    response = client.get(f"/certificates/{certificate_id}/file")
+
+    assert response["Cache-Control"] == "private, no-store"
+
+
 def test_score_of_70_earns_a_certificate(client, course):
     submit_quiz(client, course, correct_count=7)
 

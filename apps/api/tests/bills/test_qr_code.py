@@ -105,6 +105,10 @@ def test_free_market_contract_has_no_social_discount():
     assert (bill.is_regulated, bill.social_discount_rate) == (False, None)
 
 
+def test_flat_rate_has_no_mean_energy_price():
+    assert read_qr(tc="H0").mean_energy_price is None
+
+
 def test_zero_demand_is_unknown():
     assert read_qr(pmaxP2="0.0").max_demand_p2_kw is None
 

@@ -30,7 +30,7 @@ def read_qr_bill(code: QrCode) -> ExtractedBill:
     period_kwh = code.get_period_values("cfP", 3)
     p1_kwh, p2_kwh, p3_kwh = period_kwh or (None, None, None)
     energy_kwh = round(sum(period_kwh), 3) if period_kwh else None
-    energy_eur, power_day_count = code.get_number("impEner"), find_power_day_count(code)
+    power_day_count = find_power_day_count(code)
     postcode = code.get_text("cp").zfill(5)
     has_social_discount = read_has_social_discount(code)
     bill = ExtractedBill(
@@ -47,7 +47,7 @@ def read_qr_bill(code: QrCode) -> ExtractedBill:
         energy_p1_kwh=p1_kwh,
         energy_p2_kwh=p2_kwh,
         energy_p3_kwh=p3_kwh,
-        mean_energy_price=energy_eur / energy_kwh if energy_eur and energy_kwh else None,
+        mean_energy_price=calculate_mean_energy_price(code, energy_kwh),
         accumulated=read_accumulated_energy(code, energy_kwh),
         power_p1_kw=code.get_number("pP1"),
         power_p2_kw=code.get_number("pP2"),
@@ -64,6 +64,14 @@ def read_qr_bill(code: QrCode) -> ExtractedBill:
         warnings=list_warnings(code),
     )
     return discard_implausible_values(bill)
+
+
+def calculate_mean_energy_price(code: QrCode, energy_kwh: float | None) -> float | None:
+    # The `impEner` of a flat rate is its fee, whatever the kWh.
+    if code.get_text("tc").startswith("H"):
+        return None
+    energy_eur = code.get_number("impEner")
+    return energy_eur / energy_kwh if energy_eur and energy_kwh else None
 
 
 def read_accumulated_energy(code: QrCode, billed_kwh: float | None) -> AccumulatedEnergy | None:
