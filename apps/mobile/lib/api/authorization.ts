@@ -25,12 +25,17 @@ export function createAuthorizedSender(
     throw error;
   }
 
-  function sendWithToken(
+  async function sendWithToken(
     request: Request,
     accessToken: string,
   ): Promise<Response> {
     request.headers.set("Authorization", `Bearer ${accessToken}`);
-    return sendRequest(request);
+    const response = await sendRequest(request);
+    // A download that ends after sign-out must not be stored on the cleared device.
+    if (request.method === "GET" && response.ok && !session.isSignedIn()) {
+      throw new Error(`The session ended during GET ${request.url}.`);
+    }
+    return response;
   }
 
   return async request => {

@@ -1,21 +1,10 @@
-import { fakeSecureStorage } from "@/dev/fakes/secure-storage";
 import { createErrorResponse, InMemoryApi } from "@/dev/in-memory-api";
-import { createApiClient } from "@/lib/api/client";
 import { UnreachableError } from "@/lib/api/errors";
 import { TIMEOUT_MS } from "@/lib/api/retry";
-import { Session } from "@/lib/session";
+import { createConnection } from "@/tests/support/connection";
 import { ACCOUNT, TOKENS } from "@/tests/support/factories";
 
 const NEW_TOKENS = { access_token: "access-2", refresh_token: "refresh-2" };
-
-async function createClient(fetch) {
-  const session = new Session(fakeSecureStorage);
-  await session.saveTokens(TOKENS);
-  return {
-    session,
-    client: createApiClient({ apiUrl: "http://api.test", fetch }, session),
-  };
-}
 
 function createApiWithExpiredToken(refreshResponse) {
   return new InMemoryApi({
@@ -29,7 +18,7 @@ function createApiWithExpiredToken(refreshResponse) {
 
 test("concurrent 401 responses share one token refresh", async () => {
   const api = createApiWithExpiredToken(NEW_TOKENS);
-  const { client } = await createClient(api.fetch);
+  const { client } = await createConnection(api.fetch);
 
   const results = await Promise.all([
     client.GET("/account"),
@@ -49,7 +38,7 @@ test.each([
 ])(
   "%s during the refresh keeps the session",
   async (_name, refreshResponse) => {
-    const { client, session } = await createClient(
+    const { client, session } = await createConnection(
       createApiWithExpiredToken(refreshResponse).fetch,
     );
 
@@ -65,7 +54,7 @@ test("a retried write repeats its idempotency key", async () => {
     .mockRejectedValueOnce(new TypeError("Network request failed"))
     .mockResolvedValue(null);
   const api = new InMemoryApi({ "POST /auth/email-codes": sendResponse });
-  const { client } = await createClient(api.fetch);
+  const { client } = await createConnection(api.fetch);
 
   await client.POST("/auth/email-codes", {
     body: { email: "casa@example.com" },
@@ -84,7 +73,7 @@ test("a request that times out is retried exactly once", async () => {
         signal.addEventListener("abort", reject),
       ),
   );
-  const { client } = await createClient(fetch);
+  const { client } = await createConnection(fetch);
 
   const failure = client.GET("/account").catch(error => error);
   await jest.advanceTimersByTimeAsync(3 * TIMEOUT_MS);
@@ -103,10 +92,19 @@ test("a response whose body never arrives is requested again", async () => {
       text: () => new Promise(() => {}),
     })
     .mockResolvedValueOnce(new Response(JSON.stringify(ACCOUNT), { headers }));
-  const { client } = await createClient(fetch);
+  const { client } = await createConnection(fetch);
 
   const result = client.GET("/account");
   await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
 
   expect((await result).data).toEqual(ACCOUNT);
+});
+
+test("a response that arrives after sign-out is discarded", async () => {
+  const { client, session } = await createConnection(async () => {
+    await session.clearTokens();
+    return new Response(JSON.stringify(ACCOUNT));
+  });
+
+  await expect(client.GET("/account")).rejects.toThrow("The session ended");
 });

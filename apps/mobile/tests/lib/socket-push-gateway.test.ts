@@ -3,7 +3,7 @@ import { waitFor } from "@testing-library/react-native";
 import { stubBackgroundTask } from "@/dev/fakes/background-task";
 import { SocketPushGateway } from "@/lib/alerts/socket-push-gateway";
 import { buildAlert } from "@/tests/support/account-factories";
-import { createConnection } from "@/tests/support/connection";
+import { createSocketConnection } from "@/tests/support/connection";
 
 let gateway: SocketPushGateway;
 
@@ -13,7 +13,7 @@ async function createGateway({
   alerts = [],
   backgroundTask = stubBackgroundTask,
 } = {}) {
-  const { connection, server } = await createConnection({
+  const { connection, server } = await createSocketConnection({
     "GET /alerts": alerts,
   });
   const receivedIds = [];

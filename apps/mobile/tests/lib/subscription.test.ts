@@ -2,14 +2,14 @@ import { onlineManager } from "@tanstack/react-query";
 
 import { createErrorResponse } from "@/dev/in-memory-api";
 import { subscribeToSocket } from "@/lib/api/subscription";
-import { createConnection } from "@/tests/support/connection";
+import { createSocketConnection } from "@/tests/support/connection";
 
 let stopSubscription = () => {};
 
 afterEach(() => stopSubscription());
 
-async function subscribe(routes = {}) {
-  const { connection, server } = await createConnection(routes);
+async function createSubscription(routes = {}) {
+  const { connection, server } = await createSocketConnection(routes);
   const handlers = { onReady: jest.fn(), onMessage: jest.fn() };
   stopSubscription = subscribeToSocket(connection, "/news", handlers);
   server.acceptConnections();
@@ -17,7 +17,7 @@ async function subscribe(routes = {}) {
 }
 
 test("the token goes in the first frame, not in the URL", async () => {
-  const { server } = await subscribe();
+  const { server } = await createSubscription();
 
   expect(server.connections).toMatchObject([
     { url: "wss://api.test/news", sentFrames: ['{"access_token":"access-1"}'] },
@@ -25,7 +25,7 @@ test("the token goes in the first frame, not in the URL", async () => {
 });
 
 test("the handler receives every message except heartbeats", async () => {
-  const { server, handlers } = await subscribe();
+  const { server, handlers } = await createSubscription();
 
   server.sendMessage({ type: "heartbeat" });
   server.sendMessage({ type: "news" });
@@ -34,7 +34,7 @@ test("the handler receives every message except heartbeats", async () => {
 });
 
 test("a dropped connection is reopened and reported as ready again", async () => {
-  const { server, handlers } = await subscribe();
+  const { server, handlers } = await createSubscription();
 
   server.closeConnections(1006);
   jest.advanceTimersByTime(1500);
@@ -44,7 +44,7 @@ test("a dropped connection is reopened and reported as ready again", async () =>
 });
 
 test("a second failure doubles the retry delay", async () => {
-  const { server } = await subscribe();
+  const { server } = await createSubscription();
   server.closeConnections(1006);
   jest.advanceTimersToNextTimer();
 
@@ -55,7 +55,7 @@ test("a second failure doubles the retry delay", async () => {
 });
 
 test("going online skips the retry delay", async () => {
-  const { server } = await subscribe();
+  const { server } = await createSubscription();
   onlineManager.setOnline(false);
   server.closeConnections(1006);
 
@@ -65,7 +65,7 @@ test("going online skips the retry delay", async () => {
 });
 
 test("a connection without heartbeats is replaced", async () => {
-  const { server } = await subscribe();
+  const { server } = await createSubscription();
 
   jest.advanceTimersByTime(75_000);
 
@@ -73,7 +73,7 @@ test("a connection without heartbeats is replaced", async () => {
 });
 
 test("an expired token is refreshed for the next connection", async () => {
-  const { server } = await subscribe({
+  const { server } = await createSubscription({
     "GET /account": ({ headers }) =>
       headers.get("Authorization") === "Bearer access-2"
         ? {}
@@ -91,7 +91,7 @@ test("an expired token is refreshed for the next connection", async () => {
 });
 
 test("a missing resource is not retried", async () => {
-  const { server } = await subscribe();
+  const { server } = await createSubscription();
 
   server.closeConnections(4404);
   jest.advanceTimersByTime(300_000);
@@ -100,7 +100,7 @@ test("a missing resource is not retried", async () => {
 });
 
 test("stopping closes the socket permanently", async () => {
-  const { server } = await subscribe();
+  const { server } = await createSubscription();
 
   stopSubscription();
   jest.advanceTimersByTime(300_000);

@@ -6,17 +6,20 @@ import { Session } from "@/lib/session";
 
 import { TOKENS } from "./factories";
 
-/** Builds a signed-in ApiConnection on an in-memory API and a fake socket server. */
-export async function createConnection(routes = {}) {
-  const api = new InMemoryApi(routes);
-  const server = new FakeSocketServer();
-  const services = {
-    apiUrl: "https://api.test",
-    fetch: api.fetch,
-    openSocket: server.openSocket,
-  };
+/** Builds a signed-in ApiConnection. */
+export async function createConnection(fetch, openSocket) {
+  const services = { apiUrl: "https://api.test", fetch, openSocket };
   const session = new Session(fakeSecureStorage);
   await session.saveTokens(TOKENS);
-  const client = createApiClient(services, session);
-  return { server, connection: { services, session, client } };
+  return { services, session, client: createApiClient(services, session) };
+}
+
+/** Connects to an in-memory API and a fake socket server. */
+export async function createSocketConnection(routes = {}) {
+  const server = new FakeSocketServer();
+  const { fetch } = new InMemoryApi(routes);
+  return {
+    server,
+    connection: await createConnection(fetch, server.openSocket),
+  };
 }
