@@ -1,5 +1,5 @@
 import { createSerialQueue } from "@/lib/serial-queue";
-import type { SecureStorage } from "@/lib/services";
+import type { SecureStorage } from "@/lib/service-types/secure-storage";
 
 const INDEX_KEY = "secure-storage-index";
 

@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import type { SecureStorage } from "@/lib/services";
+import type { SecureStorage } from "@/lib/service-types/secure-storage";
 
 type Tokens = Schemas["TokenPair"];
 

@@ -1,4 +1,4 @@
-import type { Connectivity } from "@/lib/services";
+import type { Connectivity } from "@/lib/service-types/connectivity";
 
 export const browserConnectivity: Connectivity = {
   addListener(listener) {

@@ -1,4 +1,4 @@
-import type { FilePicker } from "@/lib/services";
+import type { FilePicker } from "@/lib/service-types/files";
 
 export const browserFilePicker: FilePicker = {
   pickFile: mimeTypes =>

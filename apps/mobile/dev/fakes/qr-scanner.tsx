@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Input } from "@/components/ui/input";
 import type { QrScanner, QrViewfinderProps } from "@/lib/service-types/camera";
 
-export const SAMPLE_QR_TEXT = [
+const SAMPLE_QR_TEXT = [
   "https://comparador.cnmc.gob.es/comparador/QRE?cp=28001&cups=ES0021000000000001RK",
   "com=R2-515&tc=E0&tf=N&iniF=2026-10-31&finF=2026-11-30&imp=95.26",
   "pP1=4.6&pP2=4.6&pmaxP1=3.9&pmaxP2=3.1&prP1=39.42&prP2=16.79&impPot=21.25",

@@ -9,7 +9,7 @@ export type Download = {
 };
 
 /** Saves the file in the file store, and resolves to its URI. */
-export async function downloadFile(
+async function downloadFile(
   { fileStore }: Services,
   download: Download,
 ): Promise<string> {

@@ -1,4 +1,4 @@
-import type { PickedFile } from "@/lib/services";
+import type { PickedFile } from "@/lib/service-types/files";
 
 type Upload<Fields> = {
   body: Fields & { file: string };

@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
-import type { Connectivity } from "@/lib/services";
+import type { Connectivity } from "@/lib/service-types/connectivity";
 
 export function createConnectivity(apiUrl: string): Connectivity {
   // NetInfo's default probe goes to a third party.

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 
-import type { FilePicker } from "@/lib/services";
+import type { FilePicker } from "@/lib/service-types/files";
 
 export const filePicker: FilePicker = {
   async pickFile(mimeTypes) {

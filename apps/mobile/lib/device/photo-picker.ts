@@ -8,7 +8,7 @@ import {
 } from "expo-image-picker";
 
 import type { PhotoPicker } from "@/lib/service-types/camera";
-import type { PickedFile } from "@/lib/services";
+import type { PickedFile } from "@/lib/service-types/files";
 
 // Keeps the full resolution, which the QR code needs, well under the upload limit.
 const OPTIONS: ImagePickerOptions = { mediaTypes: ["images"], quality: 0.8 };

@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 
-import type { SecureStorage } from "@/lib/services";
+import type { SecureStorage } from "@/lib/service-types/secure-storage";
 
 const OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

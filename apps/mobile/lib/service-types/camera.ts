@@ -1,6 +1,6 @@
 import type { ComponentType } from "react";
 
-import type { PickedFile } from "@/lib/services";
+import type { PickedFile } from "@/lib/service-types/files";
 
 export type QrViewfinderProps = {
   isTorchOn: boolean;

@@ -12,3 +12,10 @@ export type FileSharer = {
   /** Opens the share sheet for a local file. */
   shareFile(uri: string, mimeType: string): Promise<void>;
 };
+
+export type PickedFile = { name: string; content: Blob };
+
+export type FilePicker = {
+  /** Resolves to null if the user cancels. */
+  pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+};

@@ -27,7 +27,7 @@ function requestIdToken(provider) {
   );
 }
 
-function redirectWith(query) {
+function mockRedirect(query) {
   openAuthSessionAsync.mockImplementation(async (url, redirectUri) => ({
     type: "success",
     url: `${redirectUri}?state=${new URL(url).searchParams.get("state")}&${query}`,
@@ -41,7 +41,7 @@ function getAuthorizationParams() {
 }
 
 test("Google is asked for the email only, with the nonce", async () => {
-  redirectWith("code=code-1");
+  mockRedirect("code=code-1");
 
   await requestIdToken("google");
 
@@ -54,7 +54,7 @@ test("Google is asked for the email only, with the nonce", async () => {
 });
 
 test("Google's code is exchanged with the verifier of the PKCE challenge", async () => {
-  redirectWith("code=code-1");
+  mockRedirect("code=code-1");
 
   const idToken = await requestIdToken("google");
 
@@ -72,13 +72,13 @@ test("closing Google's page gives no token", async () => {
 });
 
 test("declining at Google gives no token", async () => {
-  redirectWith("error=access_denied");
+  mockRedirect("error=access_denied");
 
   expect(await requestIdToken("google")).toBeNull();
 });
 
 test("any other error from Google is thrown", async () => {
-  redirectWith("error=server_error");
+  mockRedirect("error=server_error");
 
   await expect(requestIdToken("google")).rejects.toMatchObject({
     code: "server_error",

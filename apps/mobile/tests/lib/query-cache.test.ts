@@ -25,7 +25,7 @@ function buildListKey(path, query) {
 }
 
 /** The saved places are the oldest query, and 100 earlier chart pages are the newest. */
-function createHeavyClient(supplyCount) {
+function createLargeClient(supplyCount) {
   const queryClient = createQueryClient();
   let updatedAt = 0;
   const addQuery = (queryKey, data) =>
@@ -69,7 +69,7 @@ function countQueries(queryClient, queryKey) {
 beforeEach(() => restoreClient());
 
 test("chart pages evict no comparison, bill, latest reading or saved place of 12 supplies", async () => {
-  const queryClient = await restartClient(createHeavyClient(12));
+  const queryClient = await restartClient(createLargeClient(12));
 
   expect(countQueries(queryClient, ["post", "/comparisons"])).toBe(12);
   expect(countQueries(queryClient, ["get", "/bills"])).toBe(12);
@@ -80,7 +80,7 @@ test("chart pages evict no comparison, bill, latest reading or saved place of 12
 });
 
 test("the oldest comparisons are evicted before any bill", async () => {
-  const queryClient = await restartClient(createHeavyClient(30));
+  const queryClient = await restartClient(createLargeClient(30));
 
   expect(countQueries(queryClient, ["get", "/bills"])).toBe(30);
   expect(countQueries(queryClient, buildComparisonKey(1))).toBe(0);
@@ -88,7 +88,7 @@ test("the oldest comparisons are evicted before any bill", async () => {
 });
 
 test("the stored cache stays within its limit", async () => {
-  await saveClient(createHeavyClient(30));
+  await saveClient(createLargeClient(30));
 
   expect((await readPersistedCache()).length).toBeLessThan(4_000_000);
 });
@@ -103,7 +103,7 @@ test("a response that Android could not read back is not stored", async () => {
 });
 
 test("only a changed query is written again", async () => {
-  const queryClient = await restartClient(createHeavyClient(1));
+  const queryClient = await restartClient(createLargeClient(1));
   await saveClient(queryClient);
 
   queryClient.setQueryData(SAVED_PLACES_KEY, ["other"]);
@@ -115,7 +115,7 @@ test("only a changed query is written again", async () => {
 });
 
 test("clearing the cache removes its rows", async () => {
-  const queryClient = await restartClient(createHeavyClient(1));
+  const queryClient = await restartClient(createLargeClient(1));
 
   queryClient.clear();
   await saveClient(queryClient);
@@ -124,7 +124,7 @@ test("clearing the cache removes its rows", async () => {
 });
 
 test("another app version discards the stored cache", async () => {
-  await restartClient(createHeavyClient(1), { buster: "99.0.0" });
+  await restartClient(createLargeClient(1), { buster: "99.0.0" });
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { ROW_KEY_PREFIX } from "@/lib/offline/query-persister";
+import { ROW_KEY_PREFIX } from "@/lib/query-cache/persister";
 
 /** Returns the JSON of every persisted query, as one string. */
 export async function readPersistedCache() {

@@ -2,7 +2,7 @@ import { MutationCache, QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
-import { QueryPersister } from "@/lib/offline/query-persister";
+import { QueryPersister } from "./persister";
 
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister: new QueryPersister(),

@@ -6,7 +6,7 @@ import type {
 
 import { createSerialQueue } from "@/lib/serial-queue";
 
-import { compareQueries, type PersistedQuery } from "./query-priority";
+import { compareQueries, type PersistedQuery } from "./priority";
 
 export const ROW_KEY_PREFIX = "query-cache:";
 // Android cannot read back a row above 2 MB, and its database holds 6 MB.
