@@ -72,7 +72,7 @@ def find_band_tariff_id(tariff: Tariff | None, gas_toll_band: str) -> UUID | Non
     if tariff.gas_toll_band in ("", gas_toll_band):
         return tariff.id
     rows = Tariff.objects.filter(
-        supplier_id=tariff.supplier_id,
+        supplier=tariff.supplier,
         name=tariff.name,
         gas_toll_band=gas_toll_band,
         valid_from__lte=tariff.valid_from,
