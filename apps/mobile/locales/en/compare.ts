@@ -6,11 +6,6 @@ export const compare = {
   bestRecentLevel:
     "If the market stays as in the last 90 days, the best offer would cost {{amount}} a year.",
   gasBasis: "You use {{consumption}} a year",
-  gasBandMismatch: {
-    title: "Check your current tariff",
-    description:
-      "The one you chose is for another consumption band, which can change the saving.",
-  },
   socialDiscountWarning:
     "Your cost includes the social discount. If you leave the regulated tariff (PVPC), you lose it.",
   unpriced: "Offers not priced",

@@ -6,11 +6,6 @@ export const compare = {
   bestRecentLevel:
     "Si el mercado sigue como en los últimos 90 días, la mejor oferta costaría {{amount}} al año.",
   gasBasis: "Consumes {{consumption}} al año",
-  gasBandMismatch: {
-    title: "Revisa tu tarifa actual",
-    description:
-      "La que elegiste es de otro tramo de consumo, y eso puede cambiar el ahorro.",
-  },
   socialDiscountWarning:
     "Tu coste incluye el bono social. Si dejas la tarifa regulada (PVPC), lo pierdes.",
   unpriced: "Ofertas sin calcular",

@@ -46,7 +46,6 @@ export function DraftSections({ draft }: DraftSectionsProps) {
         <AliasField />
       </Section>
       <Section title={t("billImport.newSupply.summary")}>
-        <DetailRow label={t("supply.form.cupsName")} value={draft.cups ?? ""} />
         <DetailRow
           label={t("supply.form.postcode")}
           value={draft.postcode ?? ""}
@@ -54,6 +53,10 @@ export function DraftSections({ draft }: DraftSectionsProps) {
         <DetailRow
           label={t(`billImport.values.${quantity}`)}
           value={descriptions[quantity]}
+        />
+        <ListItem
+          title={t("supply.form.cupsName")}
+          description={draft.cups ?? ""}
         />
         {draft.has_usable_prices || draft.regulated_tariff_id ? (
           <ListItem

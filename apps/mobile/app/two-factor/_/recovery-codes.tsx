@@ -26,6 +26,8 @@ export function RecoveryCodes({ codes }: RecoveryCodesProps) {
             key={code}
             variant="strong"
             className="min-w-[45%] text-center"
+            // Inter's contextual alternates draw an x between digits as a multiplication sign.
+            style={{ fontFamily: "System", fontWeight: "bold" }}
           >
             {code}
           </Text>
