@@ -23,7 +23,7 @@ from tests.alerts.factories import AlertFactory
 from tests.factories import NOW, SupplyFactory, TariffFactory, UserFactory, create_hours
 
 # The value of every credential and hash. An authenticator key must be base32.
-SECRET = "SECRETSECRETSECR"
+SECRET = "SECRETSECRETSECRETSECRETSECRETSE"
 SHARED_MODELS = {
     "academy.Course",
     "academy.Guide",
