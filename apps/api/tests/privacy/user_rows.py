@@ -72,7 +72,7 @@ def create_account_rows(user):
     Authenticator.objects.create(
         user=user, secret=SECRET, recovery_code_hashes=[SECRET], confirmed_at=NOW
     )
-    SignInChallenge.objects.create(user=user, token_hash=f"{SECRET} {user.id}", expires_at=NOW)
+    SignInChallenge.objects.create(user=user, token_hash=SECRET + user.id.hex, expires_at=NOW)
     LogEntry.objects.create(user=user, action_flag=ADDITION)
     BillDraft.objects.create(user=user, file=build_file(user), content_type="application/pdf")
     SavedPlace.objects.create(user=user, kind="ev", external_id="1", name="Hotel", lat=40, lon=-3)
