@@ -8,7 +8,7 @@ import { Notice } from "@/components/ui/notice";
 import type { Schemas } from "@/lib/api/types";
 import { buildUpload } from "@/lib/api/upload";
 import { useApi, useServices } from "@/lib/runtime";
-import type { PickedFile } from "@/lib/services";
+import type { PickedFile } from "@/lib/service-types/files";
 
 import { ReadingCard } from "./reading-card";
 import { SourceTile } from "./source-tile";

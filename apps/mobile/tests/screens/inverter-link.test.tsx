@@ -7,7 +7,8 @@ import {
   saveInverterCredentials,
 } from "@/lib/inverter-credentials";
 import { fillField, pressControl } from "@/tests/support/render-app";
-import { buildLive, LIVE_ROUTE, openSolarTab } from "@/tests/support/solar";
+import { LIVE_ROUTE, openSolarTab } from "@/tests/support/render-solar";
+import { buildLive } from "@/tests/support/solar-factories";
 
 const CREDENTIALS = { maker: "solax", token: "key-1", serial_number: "SW1" };
 

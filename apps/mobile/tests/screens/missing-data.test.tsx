@@ -6,7 +6,7 @@ import {
   buildTariff,
 } from "@/tests/support/factories";
 import { fillField, pressControl, renderApp } from "@/tests/support/render-app";
-import { openSolarTab } from "@/tests/support/solar";
+import { openSolarTab } from "@/tests/support/render-solar";
 
 const UPDATE_ROUTE = "PATCH /supplies/{supply_id}";
 

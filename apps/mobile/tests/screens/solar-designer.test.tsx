@@ -2,18 +2,12 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildOffer } from "@/tests/support/factories";
 import { fillField, pressControl } from "@/tests/support/render-app";
+import { openSolarTab } from "@/tests/support/render-solar";
 import {
   buildSimulation,
   buildSolarSaving,
-  openSolarTab,
-} from "@/tests/support/solar";
+} from "@/tests/support/solar-factories";
 
-const BEST_OFFER = buildSolarSaving({
-  offer: buildOffer({ annual_eur: 400 }),
-  baseline_eur: 678,
-  saving_eur: 278,
-  payback_years: 16.2,
-});
 const SIMULATION_ROUTE = "POST /supplies/{supply_id}/solar-simulations";
 const LIST_ROUTE = "GET /supplies/{supply_id}/solar-designs";
 const CREATE_ROUTE = "POST /supplies/{supply_id}/solar-designs";
@@ -37,9 +31,7 @@ const DESIGN = {
   calculated_at: "2027-01-08T10:00:00Z",
 };
 
-async function openDesigner(
-  simulation = buildSimulation({ best_offer: BEST_OFFER }),
-) {
+async function openDesigner(simulation = buildSimulation()) {
   const { api } = await openSolarTab({
     [SIMULATION_ROUTE]: simulation,
     [LIST_ROUTE]: [DESIGN],
@@ -95,7 +87,7 @@ test.each([
     /ya vierte energía/,
   ],
 ])("a design that %s says so", async (_description, overrides, expected) => {
-  await openDesigner(buildSimulation({ best_offer: BEST_OFFER, ...overrides }));
+  await openDesigner(buildSimulation(overrides));
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
@@ -165,9 +157,7 @@ test("a switch is not proposed if the current tariff stays cheaper", async () =>
     payback_years: null,
   });
 
-  await openDesigner(
-    buildSimulation({ current_tariff: currentTariff, best_offer: BEST_OFFER }),
-  );
+  await openDesigner(buildSimulation({ current_tariff: currentTariff }));
 
   await screen.findByText(/no recuperas la inversión/);
   expect(screen.queryByText(/la mejor oferta/)).toBeNull();

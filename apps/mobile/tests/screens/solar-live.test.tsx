@@ -2,7 +2,8 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { pressControl } from "@/tests/support/render-app";
-import { buildLive, LIVE_ROUTE, openSolarTab } from "@/tests/support/solar";
+import { LIVE_ROUTE, openSolarTab } from "@/tests/support/render-solar";
+import { buildLive } from "@/tests/support/solar-factories";
 
 async function openLive(overrides = {}) {
   const app = await openSolarTab({ [LIVE_ROUTE]: buildLive(overrides) });

@@ -59,7 +59,8 @@ export function buildSimulation(overrides = {}) {
       lifetime_years: 25,
       current_tariff: buildSolarSaving(),
       best_offer: buildSolarSaving({
-        baseline_eur: 740,
+        offer: buildOffer({ annual_eur: 400 }),
+        baseline_eur: 678,
         saving_eur: 278,
         payback_years: 16.2,
       }),
