@@ -15,8 +15,6 @@ import type { SecureStorage } from "@/lib/service-types/secure-storage";
 import type { SocialSignIn } from "@/lib/service-types/social-sign-in";
 import type { OpenSocket } from "@/lib/service-types/socket";
 
-export type { PickedFile } from "@/lib/service-types/files";
-
 /** What touches the device or the network. An entry point passes it to the app. */
 export type Services = {
   apiUrl: string;

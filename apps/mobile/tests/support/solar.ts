@@ -1,2 +1,0 @@
-export * from "./render-solar";
-export * from "./solar-factories";
