@@ -1,11 +1,13 @@
 from datetime import date, timedelta
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from django.db import models
 
 from tarifaro.bills.documents.content import FILE_EXTENSIONS, MAX_SCANNED_PAGE_COUNT
 from tarifaro.core.constraints import build_range_constraint
+from tarifaro.core.files import build_user_file_path
 from tarifaro.core.models import UuidModel
 from tarifaro.supplies.models import Supply
 
@@ -17,7 +19,7 @@ KWH_DIGITS: dict[str, Any] = {"max_digits": 9, "decimal_places": 3}
 class StoredDocument(UuidModel):
     """A row that may have an uploaded PDF or photo."""
 
-    file = models.FileField(upload_to="bills", blank=True)
+    file = models.FileField(upload_to=build_user_file_path, blank=True)
     content_type = models.CharField(max_length=30, blank=True)
     page_count = models.PositiveSmallIntegerField(default=0)
     created_at = models.DateTimeField(auto_now_add=True)
@@ -108,6 +110,10 @@ class Bill(StoredDocument):
 
     def __str__(self) -> str:
         return f"{self.period_start} to {self.period_end}"
+
+    @property
+    def user_id(self) -> UUID:
+        return self.supply.user_id
 
     @property
     def first_day(self) -> date:

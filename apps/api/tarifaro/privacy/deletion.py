@@ -3,13 +3,13 @@
 import logging
 from datetime import datetime
 
-from django.core.files.storage import default_storage
 from django.db import transaction
 
 from tarifaro.accounts.models import User
 from tarifaro.accounts.services import close_account
 from tarifaro.core.fields import EncryptedTextField
-from tarifaro.privacy.user_data import list_user_file_names, list_user_rows
+from tarifaro.core.files import delete_user_directory
+from tarifaro.privacy.user_data import list_user_rows
 
 logger = logging.getLogger(__name__)
 
@@ -38,7 +38,6 @@ def delete_closed_accounts() -> None:
 
 
 def delete_account(user: User) -> None:
-    # Files go first: after a storage failure, the rows still name the files that remain.
-    for file_name in list_user_file_names(user):
-        default_storage.delete(file_name)
+    # Files go first: after a storage failure, the user's row remains for the next run.
+    delete_user_directory(user.id)
     user.delete()

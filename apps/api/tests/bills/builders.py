@@ -89,7 +89,7 @@ def build_scanned_pdf(pdf):
     return encode_image(first, "PDF", resolution=200, save_all=True, append_images=others)
 
 
-def build_photo(pdf, image_format="JPEG", skew_degrees=4, turn_degrees=0, orientation=1):
+def build_photo(pdf, image_format="JPEG", skew_degrees=4, rotation_degrees=0, orientation=1):
     """A 12-megapixel photo of the first page on a dark table, with a shadow, blur and noise."""
     page = render_pages(pdf, 300)[0]
     page = page.rotate(skew_degrees, Image.Resampling.BILINEAR, expand=True, fillcolor=70)
@@ -98,7 +98,7 @@ def build_photo(pdf, image_format="JPEG", skew_degrees=4, turn_degrees=0, orient
     pixels = np.asarray(photo.filter(ImageFilter.GaussianBlur(1.1)), np.float32)
     pixels *= np.linspace(0.55, 0.85, photo.width, dtype=np.float32)
     pixels += np.random.default_rng(0).integers(15, 27, pixels.shape, dtype=np.uint8)
-    photo = Image.fromarray(pixels.astype(np.uint8)).rotate(turn_degrees, expand=True)
+    photo = Image.fromarray(pixels.astype(np.uint8)).rotate(rotation_degrees, expand=True)
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
     options = {"quality": 85}

@@ -40,9 +40,9 @@ def test_scanned_pdf_is_recognized(recognize_file, layout_name):
 @pytest.mark.parametrize(
     ("layout_name", "rotation"),
     [
-        ("iberdrola", {"turn_degrees": 90, "orientation": ROTATED_ORIENTATION}),
-        ("endesa", {"turn_degrees": 180, "skew_degrees": -7}),
-        ("naturgy", {"turn_degrees": 270}),
+        ("iberdrola", {"rotation_degrees": 90, "orientation": ROTATED_ORIENTATION}),
+        ("endesa", {"rotation_degrees": 180, "skew_degrees": -7}),
+        ("naturgy", {"rotation_degrees": 270}),
     ],
 )
 def test_rotated_photo_is_recognized(recognize_file, layout_name, rotation, image_format):

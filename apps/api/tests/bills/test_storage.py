@@ -20,7 +20,7 @@ def bill(upload_file, confirm_draft, django_capture_on_commit_callbacks):
 
 
 def list_stored_files(settings):
-    return list(settings.MEDIA_ROOT.glob("bills/*"))
+    return list(settings.MEDIA_ROOT.glob("users/*/*"))
 
 
 def test_owner_downloads_the_unchanged_file(client, bill):

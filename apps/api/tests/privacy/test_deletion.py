@@ -4,6 +4,7 @@ from unittest.mock import patch
 import pytest
 from celery import Task
 from django.core.files.storage import FileSystemStorage
+from django.db import transaction
 from kombu.exceptions import OperationalError
 
 from tarifaro.accounts.models import EmailCode, User
@@ -12,7 +13,7 @@ from tarifaro.meters.models import MeterLink
 from tarifaro.privacy.tasks import delete_closed_accounts
 from tarifaro.solar.models import SolarLink
 from tests.factories import NOW, create_client
-from tests.privacy.user_rows import create_user_rows
+from tests.privacy.user_rows import build_file, create_user_rows
 from tests.sign_in import create_session_client, sign_in_with_email
 
 
@@ -92,6 +93,17 @@ def test_next_run_deletes_the_files_that_a_storage_failure_left(client, settings
     client.post("/account/deletion")
     with patch.object(FileSystemStorage, "delete", side_effect=OSError):
         delete_closed_accounts()
+
+    delete_closed_accounts()
+
+    assert list(settings.MEDIA_ROOT.rglob("*.pdf")) == []
+
+
+def test_file_of_a_rolled_back_upload_is_deleted(client, user, settings):
+    with transaction.atomic():
+        user.bill_drafts.create(file=build_file(user))
+        transaction.set_rollback(True)
+    client.post("/account/deletion")
 
     delete_closed_accounts()
 

@@ -2,6 +2,7 @@
 
 import django.contrib.postgres.fields
 import django.db.models.deletion
+import tarifaro.core.files
 import uuid
 from django.conf import settings
 from django.db import migrations, models
@@ -70,7 +71,7 @@ class Migration(migrations.Migration):
                 ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
                 ('holder_name', models.CharField(max_length=80)),
                 ('score', models.PositiveSmallIntegerField()),
-                ('file', models.FileField(upload_to='certificates')),
+                ('file', models.FileField(upload_to=tarifaro.core.files.build_user_file_path)),
                 ('progress', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, to='academy.courseprogress')),
             ],
         ),

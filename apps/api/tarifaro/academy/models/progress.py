@@ -1,8 +1,11 @@
+from uuid import UUID
+
 from django.conf import settings
 from django.db import models
 
 from tarifaro.academy.models.content import Course, Lesson
 from tarifaro.core.constraints import build_range_constraint
+from tarifaro.core.files import build_user_file_path
 from tarifaro.core.models import UuidModel
 
 PASSING_SCORE = 70
@@ -51,10 +54,14 @@ class Certificate(UuidModel):
     progress = models.OneToOneField(CourseProgress, on_delete=models.CASCADE)
     holder_name = models.CharField(max_length=80)
     score = models.PositiveSmallIntegerField()
-    file = models.FileField(upload_to="certificates")
+    file = models.FileField(upload_to=build_user_file_path)
 
     class Meta:
         constraints = [build_range_constraint("score", PASSING_SCORE, 100)]
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def user_id(self) -> UUID:
+        return self.progress.user_id
