@@ -11,7 +11,6 @@ from tarifaro.bills.confirmation import Confirmation, create_bill
 from tarifaro.bills.drafts.services import create_draft_from_file
 from tarifaro.bills.drafts.storage import load_extracted
 from tarifaro.bills.serializers import EDITABLE_FIELDS
-from tarifaro.comparisons.current_cost import load_current_offer
 from tarifaro.comparisons.household import build_household
 from tarifaro.consumption.models import Source
 from tarifaro.consumption.ranges import DAY
@@ -20,6 +19,7 @@ from tarifaro.pricing.calendar import Period, get_day_start
 from tarifaro.pricing.zones import MADRID
 from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.price_snapshot import PriceSnapshot
+from tarifaro.tariffs.selectors import load_offer
 
 BILLED_TO_METERED_RATIOS = (1, 1.15, 1, 1)
 
@@ -43,7 +43,7 @@ def build_month_pdf(supply: Supply, last_day: date, ratio: float, now: datetime)
     series.import_kwh[:] *= ratio
     scenario, offer = (
         build_household(supply, series, PriceSnapshot(now)).scenario,
-        load_current_offer(supply),
+        load_offer(supply.current_tariff_id),
     )
     assert offer is not None
     total_eur = f"{scenario.price_offers([offer]).bill.total_eur.sum():.2f}"

@@ -9,7 +9,6 @@ from tarifaro.comparisons.models import MissingData
 from tarifaro.comparisons.results import MonthCost
 from tarifaro.pricing.arrays import FloatArray
 from tarifaro.pricing.gas import GasScenario
-from tarifaro.supplies.models import Supply
 from tarifaro.tariffs.selectors import TariffOffer, load_offer
 
 
@@ -57,10 +56,6 @@ def lacks_export_readings(household: Household[Scenario]) -> bool:
     if household.scenario.has_export:
         return household.window.estimated_hour_count > 0
     return household.supply.has_solar
-
-
-def load_current_offer(supply: Supply) -> TariffOffer | None:
-    return load_offer(supply.current_tariff_id)
 
 
 def find_last_complete_month(scenario: Scenario, monthly_eur: FloatArray) -> MonthCost | None:

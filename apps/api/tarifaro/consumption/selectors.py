@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 
 import numpy as np
 from django.db.models import Max, Min
@@ -10,6 +10,7 @@ from tarifaro.consumption.models import Source
 from tarifaro.consumption.ranges import DAY, DateRange
 from tarifaro.core.series import load_series
 from tarifaro.pricing.arrays import FloatArray, IntArray
+from tarifaro.pricing.calendar import SECONDS_PER_HOUR
 from tarifaro.supplies.models import Supply
 
 
@@ -41,12 +42,19 @@ def get_reading_days(supply: Supply, sources: Sequence[Source]) -> DateRange | N
 def load_hourly_series(
     supply: Supply, start: datetime, end: datetime, sources: Sequence[Source]
 ) -> HourlySeries:
-    """Read the hours in [start, end). Each comes from the first of `sources` that has it."""
-    rows = supply.hours.filter(hour_start__gte=start, hour_start__lt=end)
+    """Read [start, end), both on the hour. Each hour comes from the first source that has it."""
+    missing_starts = np.arange(int(start.timestamp()), int(end.timestamp()), SECONDS_PER_HOUR)
     parts = []
     for source in sources:
-        hour_starts, values = load_series(rows.filter(source=source), ["import_kwh", "export_kwh"])
+        rows = supply.hours.filter(source=source, hour_start__gte=start, hour_start__lt=end)
+        hour_starts, values = load_series(rows, ["import_kwh", "export_kwh"])
         parts.append((hour_starts, *values, np.full(len(hour_starts), source.value)))
+        missing_starts = missing_starts[~np.isin(missing_starts, hour_starts, assume_unique=True)]
+        if len(missing_starts) == 0:
+            break
+        # The next source is read only over the span that is still missing.
+        start = datetime.fromtimestamp(missing_starts[0], UTC)
+        end = datetime.fromtimestamp(missing_starts[-1] + SECONDS_PER_HOUR, UTC)
     columns = [np.concatenate(column_parts) for column_parts in zip(*parts, strict=True)]
     _, first_indexes = np.unique(columns[0], return_index=True)
     return HourlySeries(*(column[first_indexes] for column in columns))
