@@ -5350,8 +5350,13 @@ components:
           type: number
           format: double
           nullable: true
+        best_recent_saving_eur:
+          type: number
+          format: double
+          nullable: true
       required:
       - alias
+      - best_recent_saving_eur
       - best_saving_eur
       - current_annual_eur
       - has_estimates

@@ -29,6 +29,8 @@ class Comparison(UuidModel):
     has_estimates = models.BooleanField(default=False)
     current_annual_eur = models.FloatField(null=True)
     best_saving_eur = models.FloatField(null=True)
+    # What an hourly-priced best offer saves at the market level of the last 90 days.
+    best_recent_saving_eur = models.FloatField(null=True)
     last_month = models.DateField(null=True)
     last_month_eur = models.FloatField(null=True)
     # [{tariff_id, annual_eur, saving_eur}], cheapest first.

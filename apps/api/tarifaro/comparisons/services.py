@@ -21,6 +21,7 @@ def run_comparison(supply: Supply, prices: PriceSnapshot) -> ComparisonResult:
         "has_estimates": bool(result.window and result.window.estimated_hour_count),
         "current_annual_eur": result.current_annual_eur,
         "best_saving_eur": result.best_saving_eur,
+        "best_recent_saving_eur": result.results[0].recent_saving_eur if result.results else None,
         "last_month": result.last_month and result.last_month.month,
         "last_month_eur": result.last_month and result.last_month.total_eur,
         "results": encode_results(result.results),

@@ -30,6 +30,7 @@ class SupplySummary:
     last_month_eur: float | None
     current_annual_eur: float | None
     best_saving_eur: float | None
+    best_recent_saving_eur: float | None
 
 
 @dataclass(frozen=True)
@@ -75,4 +76,5 @@ def summarize_comparison(comparison: Comparison) -> SupplySummary:
         last_month_eur=comparison.last_month_eur,
         current_annual_eur=comparison.current_annual_eur,
         best_saving_eur=comparison.best_saving_eur,
+        best_recent_saving_eur=comparison.best_recent_saving_eur,
     )

@@ -42,6 +42,15 @@ def test_hourly_offer_also_shows_its_saving_at_the_recent_level(pvpc, get_compar
     assert result["recent_saving_eur"] < 0 < result["saving_eur"]
 
 
+def test_home_has_the_best_offers_saving_at_the_recent_level(pvpc, client):
+    create_market_prices(pvpc="0.1")
+    MarketPrice.objects.filter(hour_start__gt=NOW - timedelta(days=90)).update(pvpc="0.3")
+
+    [summary] = client.get("/summary").json()["supplies"]
+
+    assert summary["best_recent_saving_eur"] < 0 < summary["best_saving_eur"]
+
+
 def test_imported_revision_changes_the_next_comparison(pvpc, get_comparison, time_machine):
     create_market_prices(pvpc="0.1")
     first_eur = get_comparison()["results"][0]["annual_eur"]

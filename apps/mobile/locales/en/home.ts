@@ -6,6 +6,8 @@ export const home = {
   tariffUnknown: "Tariff not set",
   typedPrices: "Prices from your bill",
   monthCost: "Cost in {{month}}",
+  savingAtRisk:
+    "This saving depends on the market. If it stays as in the last 90 days, that offer would cost more than yours.",
   estimatedMonthCost: "Estimate for {{month}}",
   saving: "You can save",
   alreadyBest: "Already the best",

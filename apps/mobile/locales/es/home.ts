@@ -6,6 +6,8 @@ export const home = {
   tariffUnknown: "Tarifa sin indicar",
   typedPrices: "Precios de tu factura",
   monthCost: "Coste de {{month}}",
+  savingAtRisk:
+    "Este ahorro depende del mercado. Si sigue como en los últimos 90 días, esa oferta te saldría más cara que la tuya.",
   estimatedMonthCost: "Estimado en {{month}}",
   saving: "Puedes ahorrar",
   alreadyBest: "Ya es la mejor",

@@ -22,6 +22,14 @@ test("a supply card shows the tariff, the last month's cost and the saving", asy
   );
 });
 
+test("a saving that recent market prices would reverse has a warning", async () => {
+  const supplies = [buildSupplySummary({ best_recent_saving_eur: -40 })];
+
+  await renderApp({ routes: { "GET /summary": { supplies } } });
+
+  expect(await screen.findByText(/depende del mercado/)).toBeOnTheScreen();
+});
+
 test("a failed load can be retried", async () => {
   const { api } = await renderApp({
     routes: {

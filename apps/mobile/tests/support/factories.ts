@@ -77,6 +77,7 @@ export function buildSupplySummary(overrides = {}) {
     last_month: "2026-12-01",
     last_month_eur: 78.4,
     best_saving_eur: 172,
+    best_recent_saving_eur: null,
     ...overrides,
   };
 }

@@ -28,6 +28,8 @@ export function SupplyCard({ supply }: SupplyCardProps) {
     supply.best_saving_eur,
     supply.current_annual_eur,
   );
+  const isSavingAtRisk =
+    savingEur > 0 && (supply.best_recent_saving_eur ?? 0) < 0;
   return (
     <Card
       onPress={() =>
@@ -59,6 +61,9 @@ export function SupplyCard({ supply }: SupplyCardProps) {
             />
           )}
         </View>
+      )}
+      {isSavingAtRisk && (
+        <Notice tone="warning" message={t("home.savingAtRisk")} />
       )}
     </Card>
   );
