@@ -1,12 +1,14 @@
-from typing import Any
+from typing import Any, cast
 
 import psycopg
 import redis
 from django.conf import settings
+from django.core.cache import cache
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import connection
 from django.utils import timezone
+from django_redis.cache import RedisCache
 from psycopg import sql
 
 from dev.demo.seed import refresh_dated_data, seed_database
@@ -17,11 +19,16 @@ class Command(BaseCommand):
     help = "Create the development database if it is missing, migrate it and seed it once."
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--reset", action="store_true", help="Drop the database first.")
+        parser.add_argument(
+            "--reset", action="store_true", help="Drop the database and cache first."
+        )
 
     def handle(self, *args: Any, reset: bool, **options: Any) -> None:
         check_redis()
         create_database(reset=reset)
+        if reset:
+            # The fake Datadis keeps its 24-hour query log in the cache.
+            cast(RedisCache, cache).delete_pattern("*")
         call_command("migrate", verbosity=0)
         if not RegulatedRate.objects.exists():
             seed_database(timezone.now())
