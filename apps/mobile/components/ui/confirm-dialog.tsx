@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
 
 import { Button } from "./button";
 import { Card } from "./card";
 import { ErrorNotice } from "./error-notice";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 type ConfirmDialogProps = {
@@ -29,34 +29,21 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      visible={isOpen}
-      onRequestClose={onCancel}
-    >
-      <View className="flex-1 justify-center bg-scrim/60 p-6">
-        <Card role="alertdialog" aria-label={title} className="p-5">
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text>{message}</Text>
-          <ErrorNotice error={error} />
-          <Button
-            variant="destructive"
-            label={confirmLabel}
-            onPress={onConfirm}
-            isLoading={isLoading}
-          />
-          <Button
-            variant="ghost"
-            label={t("common.cancel")}
-            onPress={onCancel}
-          />
-        </Card>
-      </View>
-    </Modal>
+    <Overlay isOpen={isOpen} onClose={onCancel} className="justify-center p-6">
+      <Card role="alertdialog" aria-label={title} className="p-5">
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text>{message}</Text>
+        <ErrorNotice error={error} />
+        <Button
+          variant="destructive"
+          label={confirmLabel}
+          onPress={onConfirm}
+          isLoading={isLoading}
+        />
+        <Button variant="ghost" label={t("common.cancel")} onPress={onCancel} />
+      </Card>
+    </Overlay>
   );
 }
