@@ -7,6 +7,7 @@ from django.db.models.functions import Left
 
 from tarifaro.core.constraints import build_range_constraint
 from tarifaro.core.models import UuidModel, list_choices
+from tarifaro.pricing import power
 from tarifaro.pricing.gas import MAX_ANNUAL_GAS_KWH
 from tarifaro.pricing.social_discount import ANNUAL_LIMITS_KWH, DiscountCategory
 from tarifaro.pricing.zones import Zone, get_zone
@@ -18,7 +19,7 @@ SPAIN_LATITUDE_RANGE = (27, 44)
 SPAIN_LONGITUDE_RANGE = (-19, 5)
 # The range of the 2.0TD access tariff.
 MIN_POWER_KW = Decimal("0.1")
-MAX_POWER_KW = Decimal(15)
+MAX_POWER_KW = Decimal(power.MAX_POWER_KW)
 POWER_VALIDATORS = [MinValueValidator(MIN_POWER_KW), MaxValueValidator(MAX_POWER_KW)]
 
 
