@@ -1,8 +1,11 @@
 import { createErrorResponse, InMemoryApi } from "@/dev/in-memory-api";
 import { UnreachableError } from "@/lib/api/errors";
 import { TIMEOUT_MS } from "@/lib/api/retry";
+import { buildAccount } from "@/tests/support/account-factories";
 import { createConnection } from "@/tests/support/connection";
-import { ACCOUNT, TOKENS } from "@/tests/support/factories";
+import { TOKENS } from "@/tests/support/factories";
+
+const ACCOUNT = buildAccount();
 
 const NEW_TOKENS = { access_token: "access-2", refresh_token: "refresh-2" };
 

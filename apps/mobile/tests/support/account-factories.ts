@@ -1,8 +1,9 @@
-import { ACCOUNT } from "./factories";
-
 export function buildAccount(overrides = {}) {
   return {
-    ...ACCOUNT,
+    id: "user-1",
+    email: "casa@example.com",
+    locale: "es",
+    created_at: "2026-12-01T10:00:00Z",
     alert_threshold_eur: 30,
     two_factor: false,
     recovery_code_count: 0,

@@ -1,12 +1,5 @@
 export const TOKENS = { access_token: "access-1", refresh_token: "refresh-1" };
 
-export const ACCOUNT = {
-  id: "user-1",
-  email: "casa@example.com",
-  locale: "es",
-  created_at: "2026-12-01T10:00:00Z",
-};
-
 export const WINDOW = {
   start: "2026-01-01",
   end: "2026-12-31",
